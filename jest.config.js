@@ -1,0 +1,66 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'heroui-native',
+  'uniwind',
+  'lucide-react-native',
+  '@shopify/flash-list',
+  '@gorhom',
+  '@reduxjs/toolkit',
+  'react-redux',
+  'immer',
+  'd3-',
+  'internmap',
+  '@exodus/bytes',
+  '@noble/hashes',
+];
+
+const sharedConfig = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
+};
+
+function createNodeProject(displayName, timeZone, directories) {
+  return {
+    ...sharedConfig,
+    displayName,
+    testEnvironment: '<rootDir>/test/support/nodeEnvironment.js',
+    testEnvironmentOptions: { timeZone },
+    testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.ts`),
+    transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+    transformIgnorePatterns: ['/node_modules/(?!(expo|d3-|internmap|@exodus/bytes|@noble/hashes))'],
+  };
+}
+
+function createPhoneProject(platform, directories) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/test/support/reactNativeEnvironment.js',
+    testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.ts?(x)`),
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    moduleNameMapper: {
+      ...sharedConfig.moduleNameMapper,
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+    },
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeMocks.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject('node', 'UTC', ['domain', 'lib', 'db', 'services', 'store']),
+    ...['America/New_York', 'Europe/Stockholm', 'Pacific/Auckland'].map((timeZone) =>
+      createNodeProject(timeZone, timeZone, ['domain']),
+    ),
+    createPhoneProject('ios', ['acceptance', 'platform', 'screens']),
+    createPhoneProject('android', ['acceptance', 'platform']),
+  ],
+};

@@ -1,0 +1,68 @@
+CREATE TABLE `compounds` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`name` text NOT NULL,
+	`unit` text NOT NULL,
+	`default_dose_micros` integer NOT NULL,
+	`route` text,
+	`color` text NOT NULL,
+	`notes` text,
+	`is_archived` integer NOT NULL,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `dose_logs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`compound_id` text NOT NULL,
+	`schedule_version_id` text,
+	`scheduled_date` text,
+	`slot` text,
+	`is_extra` integer NOT NULL,
+	`taken_at` text NOT NULL,
+	`local_date` text NOT NULL,
+	`utc_offset_minutes` integer NOT NULL,
+	`amount_micros` integer NOT NULL,
+	`unit` text NOT NULL,
+	`status` text NOT NULL,
+	`site` text,
+	`note` text,
+	`is_imported` integer NOT NULL,
+	`deductions` text NOT NULL,
+	FOREIGN KEY (`compound_id`) REFERENCES `compounds`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `dose_logs_by_compound` ON `dose_logs` (`compound_id`,`taken_at`);--> statement-breakpoint
+CREATE INDEX `dose_logs_by_local_date` ON `dose_logs` (`local_date`,`taken_at`);--> statement-breakpoint
+CREATE INDEX `dose_logs_by_scheduled_date` ON `dose_logs` (`scheduled_date`);--> statement-breakpoint
+CREATE INDEX `dose_logs_by_site` ON `dose_logs` (`site`,`taken_at`);--> statement-breakpoint
+CREATE TABLE `schedule_versions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`compound_id` text NOT NULL,
+	`type` text NOT NULL,
+	`weekdays` text,
+	`slots_by_weekday` text,
+	`every_n` integer,
+	`on_days` integer,
+	`off_days` integer,
+	`run_days` integer,
+	`start_date` text NOT NULL,
+	`end_date` text,
+	`slots` text NOT NULL,
+	`slot_times` text NOT NULL,
+	`dose_micros` integer NOT NULL,
+	`is_paused` integer NOT NULL,
+	`effective_date` text NOT NULL,
+	`valid_from` text NOT NULL,
+	`valid_to` text,
+	FOREIGN KEY (`compound_id`) REFERENCES `compounds`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `schedule_versions_by_compound` ON `schedule_versions` (`compound_id`,`effective_date`,`valid_from`);--> statement-breakpoint
+CREATE TABLE `tombstones` (
+	`table_name` text NOT NULL,
+	`record_id` text NOT NULL,
+	`updated_at` integer NOT NULL,
+	PRIMARY KEY(`table_name`, `record_id`)
+);

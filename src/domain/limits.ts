@@ -1,0 +1,12 @@
+export const MAX_NAME_LENGTH = 60;
+export const MAX_NOTE_LENGTH = 2_000;
+export const MAX_MEMORY_ITEM_LENGTH = 500;
+export const MAX_CHAT_MESSAGE_LENGTH = 8_000;
+export const MAX_REPLY_LENGTH = 200_000;
+export const MAX_INTERVAL_DAYS = 365;
+export const MAX_RUN_DAYS = 3_650;
+export const MAX_SPREADSHEET_BYTES = 20_000_000;
+export const MAX_SPREADSHEET_ROWS = 200_000;
+export const MAX_PDF_BYTES = 25_000_000;
+export const MAX_PDF_PAGES = 20;
+export const MAX_BACKUP_BYTES = 100_000_000;
