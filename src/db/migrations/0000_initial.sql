@@ -36,6 +36,13 @@ CREATE INDEX `dose_logs_by_compound` ON `dose_logs` (`compound_id`,`taken_at`);-
 CREATE INDEX `dose_logs_by_local_date` ON `dose_logs` (`local_date`,`taken_at`);--> statement-breakpoint
 CREATE INDEX `dose_logs_by_scheduled_date` ON `dose_logs` (`scheduled_date`);--> statement-breakpoint
 CREATE INDEX `dose_logs_by_site` ON `dose_logs` (`site`,`taken_at`);--> statement-breakpoint
+CREATE TABLE `lock_periods` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`compound_id` text NOT NULL,
+	`start_date` text NOT NULL,
+	`end_date` text
+);
+--> statement-breakpoint
 CREATE TABLE `schedule_versions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,

@@ -1,0 +1,113 @@
+import { z } from 'zod/v3';
+
+import {
+  closeLockPeriods,
+  openLockPeriods,
+  selectActiveCompounds,
+  selectLastTakenAt,
+  selectLockPeriods,
+} from '@/db/queries/lockPeriod.queries';
+import { createRecordNotFoundError } from '@/db/records';
+import { runInTransaction } from '@/db/runInTransaction';
+import { compounds } from '@/db/schema/compounds';
+import type { CompoundColor } from '@/domain/compound/compound';
+import { isLocked, type LockPeriod } from '@/domain/entitlement/lockPeriod';
+import { toLocalDate } from '@/domain/time/localDate';
+import type { IsoInstant } from '@/domain/time/wallClock';
+
+import type { ServiceContext } from './context';
+import { createUpgradeRequiredError, isFeatureAllowed } from './entitlement.service';
+import { defineStoredValue } from './storedValue';
+
+/** The compound that the free tier keeps unlocked. Stored so that later imports cannot change it. */
+const storedSelection = defineStoredValue(
+  'unlockedCompound',
+  z.object({ compoundId: z.string(), isUserChoice: z.boolean() }).optional(),
+);
+
+export interface CompoundLockState {
+  id: string;
+  name: string;
+  color: CompoundColor;
+  lastTakenAt: IsoInstant | null;
+  isLocked: boolean;
+}
+
+export interface LockSummary {
+  /** Every non-archived compound. */
+  compounds: CompoundLockState[];
+  /** False while the unlocked compound is still the automatic selection. */
+  isUserChoice: boolean;
+}
+
+export function listLockPeriods({ db }: ServiceContext): LockPeriod[] {
+  return selectLockPeriods(db);
+}
+
+export function assertCompoundUnlocked(context: ServiceContext, compoundId: string): void {
+  if (!isLocked(listLockPeriods(context), compoundId)) return;
+  throw createUpgradeRequiredError(
+    'multipleCompounds',
+    'This compound is locked, because the free plan covers one. Make it your active compound in Settings, under Subscription, or get Vialnote Pro.',
+  );
+}
+
+/** Without any taken dose, the first of `compoundIds` is returned. */
+function findMostRecentlyDosedId({ db }: ServiceContext, compoundIds: string[]) {
+  return compoundIds
+    .map((id) => ({ id, lastTakenAt: selectLastTakenAt(db, id) ?? '' }))
+    .sort((first, second) => second.lastTakenAt.localeCompare(first.lastTakenAt))[0]?.id;
+}
+
+function resolveLockedIds(context: ServiceContext): string[] {
+  if (isFeatureAllowed(context, 'multipleCompounds')) {
+    storedSelection.remove(context);
+    return [];
+  }
+  const activeIds = selectActiveCompounds(context.db).map(({ id }) => id);
+  let unlockedId = storedSelection.read(context)?.compoundId;
+  if (unlockedId === undefined || !activeIds.includes(unlockedId)) {
+    unlockedId = findMostRecentlyDosedId(context, activeIds);
+    if (unlockedId) storedSelection.write(context, { compoundId: unlockedId, isUserChoice: false });
+  }
+  return activeIds.filter((id) => id !== unlockedId);
+}
+
+/**
+ * Brings the locks in line with the tier. Idempotent. Call it whenever the set of non-archived
+ * compounds or the entitlement has changed.
+ */
+export function applyCompoundLocks(context: ServiceContext): void {
+  const { db, clock } = context;
+  const today = toLocalDate(clock.getNow());
+  runInTransaction(db, () => {
+    const expectedIds = resolveLockedIds(context);
+    const currentIds = selectLockPeriods(db)
+      .filter(({ endDate }) => endDate === null)
+      .map(({ compoundId }) => compoundId);
+    const idsToUnlock = currentIds.filter((id) => !expectedIds.includes(id));
+    const idsToLock = expectedIds.filter((id) => !currentIds.includes(id));
+    closeLockPeriods(db, idsToUnlock, today);
+    openLockPeriods(db, idsToLock, today);
+  });
+}
+
+export function chooseUnlockedCompound(context: ServiceContext, compoundId: string): void {
+  if (!selectActiveCompounds(context.db).some(({ id }) => id === compoundId)) {
+    throw createRecordNotFoundError(compounds, compoundId);
+  }
+  storedSelection.write(context, { compoundId, isUserChoice: true });
+  applyCompoundLocks(context);
+}
+
+export function getLockSummary(context: ServiceContext): LockSummary {
+  const periods = listLockPeriods(context);
+  return {
+    compounds: selectActiveCompounds(context.db).map((compound) => ({
+      ...compound,
+      lastTakenAt: selectLastTakenAt(context.db, compound.id),
+      isLocked: isLocked(periods, compound.id),
+    })),
+    isUserChoice: storedSelection.read(context)?.isUserChoice ?? false,
+  };
+}
