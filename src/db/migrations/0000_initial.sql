@@ -1,3 +1,52 @@
+CREATE TABLE `conversations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`title` text NOT NULL,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `memory_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`kind` text NOT NULL,
+	`text` text NOT NULL,
+	`created_at` text NOT NULL,
+	`categories` text NOT NULL,
+	`message_id` text
+);
+--> statement-breakpoint
+CREATE INDEX `memory_items_by_created_at` ON `memory_items` (`created_at`);--> statement-breakpoint
+CREATE INDEX `memory_items_by_message` ON `memory_items` (`message_id`);--> statement-breakpoint
+CREATE TABLE `messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`conversation_id` text NOT NULL,
+	`role` text NOT NULL,
+	`text` text NOT NULL,
+	`status` text NOT NULL,
+	`created_at` text NOT NULL,
+	`categories` text NOT NULL,
+	`hostname` text,
+	`failure` text,
+	FOREIGN KEY (`conversation_id`) REFERENCES `conversations`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `messages_by_conversation` ON `messages` (`conversation_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `messages_by_created_at` ON `messages` (`created_at`);--> statement-breakpoint
+CREATE TABLE `suggestion_cards` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`message_id` text NOT NULL,
+	`sort_index` integer NOT NULL,
+	`compound_id` text NOT NULL,
+	`base_version_id` text NOT NULL,
+	`payload` text NOT NULL,
+	`state` text NOT NULL,
+	FOREIGN KEY (`message_id`) REFERENCES `messages`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`compound_id`) REFERENCES `compounds`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `suggestion_cards_by_message` ON `suggestion_cards` (`message_id`);--> statement-breakpoint
 CREATE TABLE `compounds` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
