@@ -79,11 +79,14 @@ function parseRequests(nativeRequests: ExpoNotifications.NotificationRequest[]) 
 }
 
 function toPermission({
+  status,
   granted,
   canAskAgain,
 }: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+  if (status === ExpoNotifications.PermissionStatus.GRANTED) return 'granted';
+  // Android 13 reports `denied` before the first prompt, and `granted: true` with `denied` when
+  // the permission is held but notifications are switched off.
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
 function isNotificationAction(identifier: string): identifier is NotificationAction {
