@@ -1,0 +1,50 @@
+import { z } from 'zod/v3';
+
+import { MAX_AMOUNT, fromMicros } from '../amount/micros';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../limits';
+import { COMPOUND_COLORS, DOSE_UNITS, type Compound, type CompoundColor } from './compound';
+
+export const doseMicrosSchema = z
+  .number()
+  .int('Use at most 6 decimal places.')
+  .positive('Enter a number above 0.')
+  .refine((micros) => fromMicros(micros) <= MAX_AMOUNT, 'That number is too large.');
+
+function createOptionalTextSchema(maxLength: number) {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters.`)
+    .nullish()
+    .transform((text) => text || null);
+}
+
+/** The fields of a compound that the user edits. */
+export const compoundFieldsSchema = z.object({
+  name: z
+    .string()
+    .trim()
+    .min(1, 'Enter a name.')
+    .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
+  unit: z.enum(DOSE_UNITS),
+  defaultDoseMicros: doseMicrosSchema,
+  route: createOptionalTextSchema(MAX_NAME_LENGTH),
+  color: z.enum(COMPOUND_COLORS),
+  notes: createOptionalTextSchema(MAX_NOTE_LENGTH),
+});
+
+export type CompoundFields = z.input<typeof compoundFieldsSchema>;
+
+/** Two names with the same key mean the same compound. */
+export function getCompoundNameKey(name: string): string {
+  return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+/** The first of the colours that the fewest of `compounds` use. */
+export function suggestCompoundColor(compounds: readonly Pick<Compound, 'color'>[]): CompoundColor {
+  const countUses = (color: CompoundColor) =>
+    compounds.filter((compound) => compound.color === color).length;
+  return COMPOUND_COLORS.reduce((best, color) =>
+    countUses(color) < countUses(best) ? color : best,
+  );
+}
