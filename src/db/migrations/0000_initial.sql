@@ -116,9 +116,66 @@ CREATE TABLE `schedule_versions` (
 );
 --> statement-breakpoint
 CREATE INDEX `schedule_versions_by_compound` ON `schedule_versions` (`compound_id`,`effective_date`,`valid_from`);--> statement-breakpoint
+CREATE TABLE `sites` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`name` text NOT NULL,
+	`is_in_rotation` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `tombstones` (
 	`table_name` text NOT NULL,
 	`record_id` text NOT NULL,
 	`updated_at` integer NOT NULL,
 	PRIMARY KEY(`table_name`, `record_id`)
 );
+--> statement-breakpoint
+CREATE TABLE `vial_balances` (
+	`vial_id` text PRIMARY KEY NOT NULL,
+	`compound_id` text NOT NULL,
+	`state` text NOT NULL,
+	`remaining_micros` integer NOT NULL,
+	`first_used_date` text,
+	`last_used_at` text,
+	`last_moved_at` text,
+	`last_moved_date` text
+);
+--> statement-breakpoint
+CREATE INDEX `vial_balances_by_state` ON `vial_balances` (`compound_id`,`state`,`last_moved_at`);--> statement-breakpoint
+CREATE INDEX `vial_balances_by_last_use` ON `vial_balances` (`compound_id`,`last_used_at`,`vial_id`);--> statement-breakpoint
+CREATE TABLE `vial_deductions` (
+	`dose_log_id` text NOT NULL,
+	`vial_id` text NOT NULL,
+	`compound_id` text NOT NULL,
+	`amount_micros` integer NOT NULL,
+	`drawn_at` text NOT NULL,
+	`local_date` text NOT NULL,
+	PRIMARY KEY(`dose_log_id`, `vial_id`)
+);
+--> statement-breakpoint
+CREATE INDEX `vial_deductions_by_vial` ON `vial_deductions` (`vial_id`);--> statement-breakpoint
+CREATE TABLE `vial_events` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`vial_id` text NOT NULL,
+	`type` text NOT NULL,
+	`occurred_at` text NOT NULL,
+	`local_date` text NOT NULL,
+	`balance_micros` integer
+);
+--> statement-breakpoint
+CREATE INDEX `vial_events_by_vial` ON `vial_events` (`vial_id`);--> statement-breakpoint
+CREATE TABLE `vials` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`compound_id` text NOT NULL,
+	`total_micros` integer NOT NULL,
+	`low_threshold_micros` integer NOT NULL,
+	`lot_number` text,
+	`opened_date` text,
+	`expiry_date` text,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`compound_id`) REFERENCES `compounds`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `vials_by_compound` ON `vials` (`compound_id`);

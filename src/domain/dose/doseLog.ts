@@ -9,6 +9,8 @@ export type DoseLogStatus = (typeof DOSE_LOG_STATUSES)[number];
 export interface VialDeduction {
   vialId: string;
   amountMicros: number;
+  /** Orders the deduction among the vial's events: `takenAt`, or later to follow the last event. */
+  drawnAt: IsoInstant;
 }
 
 export interface DoseLog {
