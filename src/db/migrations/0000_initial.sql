@@ -47,6 +47,22 @@ CREATE TABLE `suggestion_cards` (
 );
 --> statement-breakpoint
 CREATE INDEX `suggestion_cards_by_message` ON `suggestion_cards` (`message_id`);--> statement-breakpoint
+CREATE TABLE `biometrics` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`type` text NOT NULL,
+	`value` real,
+	`unit` text,
+	`systolic` real,
+	`diastolic` real,
+	`text` text,
+	`recorded_at` text NOT NULL,
+	`local_date` text NOT NULL,
+	`utc_offset_minutes` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `biometrics_by_type` ON `biometrics` (`type`,`recorded_at`);--> statement-breakpoint
+CREATE INDEX `biometrics_by_local_date` ON `biometrics` (`local_date`,`recorded_at`);--> statement-breakpoint
 CREATE TABLE `compounds` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
@@ -85,6 +101,47 @@ CREATE INDEX `dose_logs_by_compound` ON `dose_logs` (`compound_id`,`taken_at`);-
 CREATE INDEX `dose_logs_by_local_date` ON `dose_logs` (`local_date`,`taken_at`);--> statement-breakpoint
 CREATE INDEX `dose_logs_by_scheduled_date` ON `dose_logs` (`scheduled_date`);--> statement-breakpoint
 CREATE INDEX `dose_logs_by_site` ON `dose_logs` (`site`,`taken_at`);--> statement-breakpoint
+CREATE TABLE `lab_marker_aliases` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`printed_name` text NOT NULL,
+	`display_name` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `lab_markers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`report_id` text NOT NULL,
+	`row_index` integer NOT NULL,
+	`name` text NOT NULL,
+	`value_text` text NOT NULL,
+	`value` real,
+	`comparator` text,
+	`unit` text NOT NULL,
+	`range_text` text NOT NULL,
+	`range_index` integer,
+	`ref_low` real,
+	`ref_high` real,
+	`printed_flag` text,
+	`flag` text NOT NULL,
+	FOREIGN KEY (`report_id`) REFERENCES `lab_reports`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `lab_markers_by_report` ON `lab_markers` (`report_id`,`row_index`);--> statement-breakpoint
+CREATE INDEX `lab_markers_by_name` ON `lab_markers` (`name`);--> statement-breakpoint
+CREATE TABLE `lab_reports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`date` text NOT NULL,
+	`collected_at` text,
+	`utc_offset_minutes` integer,
+	`source` text NOT NULL,
+	`lab_name` text,
+	`decimal_separator` text NOT NULL,
+	`file_paths` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `lab_reports_by_date` ON `lab_reports` (`date`);--> statement-breakpoint
 CREATE TABLE `lock_periods` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`compound_id` text NOT NULL,

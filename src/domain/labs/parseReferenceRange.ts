@@ -1,0 +1,81 @@
+import type { DecimalSeparator } from '../amount/parseDecimal';
+import { COMPARATOR_SOURCE, normalizeLabText, NUMBER_SOURCE, parseLabNumber } from './labNumber';
+
+export interface ReferenceRange {
+  low: number | null;
+  high: number | null;
+  /** True for a strict comparator: 200 is outside `<200`. */
+  isExclusive: boolean;
+}
+
+export interface PrintedRange extends ReferenceRange {
+  /** The range with the label that precedes it, such as `Luteal 56-214`. */
+  label: string;
+}
+
+const RANGE_PATTERN = new RegExp(
+  [
+    String.raw`(?<![\d.,:/^*])(${NUMBER_SOURCE})(?: ?%| [a-zµμ]+/[a-z]+)? ?(?:-{1,2}?|~|to|bis|à|a) ?(${NUMBER_SOURCE})`,
+    String.raw`(${COMPARATOR_SOURCE}|\bbis|\bab) ?(${NUMBER_SOURCE})`,
+    String.raw`(${NUMBER_SOURCE}) or (less|lower|more|higher|greater)`,
+  ].join('|'),
+  'gi',
+);
+const UPPER_BOUND_PATTERN = /^(<|bis|less|lower)/i;
+
+// Ages, times of day and titres have the shape of a range but are not the result's bounds.
+const CONDITION_PREFIX_PATTERN = /\b(ages?|aged|alter|days?|weeks?) ?:? ?$/i;
+const CONDITION_SUFFIX_PATTERN =
+  /^(:| ?(y|yrs?|years?|jahren?|ans|months?|weeks?|days?|[ap]\.?m|uhr)(?![\w/]))/i;
+
+function toReferenceRange(
+  match: RegExpMatchArray,
+  decimalSeparator: DecimalSeparator,
+): ReferenceRange | null {
+  const [, lowText, highText, prefix, prefixedText, suffixedText, suffix] = match;
+  if (lowText !== undefined && highText !== undefined) {
+    const low = parseLabNumber(lowText, decimalSeparator);
+    const high = parseLabNumber(highText, decimalSeparator);
+    return low === null || high === null || low > high ? null : { low, high, isExclusive: false };
+  }
+  const operator = prefix ?? suffix ?? '';
+  const bound = parseLabNumber(prefixedText ?? suffixedText ?? '', decimalSeparator);
+  if (bound === null) return null;
+  const isExclusive = operator === '<' || operator === '>';
+  return UPPER_BOUND_PATTERN.test(operator)
+    ? { low: null, high: bound, isExclusive }
+    : { low: bound, high: null, isExclusive };
+}
+
+/** Every range in `text`. A report prints several for cycle phases, sexes or risk classes. */
+export function listPrintedRanges(
+  text: string,
+  decimalSeparator: DecimalSeparator,
+): PrintedRange[] {
+  const normalizedText = normalizeLabText(text);
+  const ranges: PrintedRange[] = [];
+  let labelStartIndex = 0;
+  for (const match of normalizedText.matchAll(RANGE_PATTERN)) {
+    const endIndex = match.index + match[0].length;
+    const isCondition =
+      CONDITION_PREFIX_PATTERN.test(normalizedText.slice(0, match.index)) ||
+      CONDITION_SUFFIX_PATTERN.test(normalizedText.slice(endIndex));
+    const range = isCondition ? null : toReferenceRange(match, decimalSeparator);
+    if (!range) continue;
+    const segment = normalizedText.slice(labelStartIndex, endIndex);
+    ranges.push({ ...range, label: segment.replace(/^[^]*([;|\n]|, )/, '').trim() });
+    labelStartIndex = endIndex;
+  }
+  return ranges;
+}
+
+/** Returns null when `text` has no range, or has several and `rangeIndex` selects none. */
+export function parseReferenceRange(
+  text: string,
+  decimalSeparator: DecimalSeparator,
+  rangeIndex: number | null = null,
+): ReferenceRange | null {
+  const ranges = listPrintedRanges(text, decimalSeparator);
+  const selectedIndex = ranges.length === 1 ? 0 : rangeIndex;
+  return selectedIndex === null ? null : (ranges[selectedIndex] ?? null);
+}
