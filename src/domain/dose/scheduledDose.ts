@@ -13,8 +13,11 @@ export interface ScheduledDose extends ExpectedDose, MatchedLogs {
   compoundId: string;
   time: WallClockTime;
   dueAt: IsoInstant;
-  /** The slot had passed when its schedule was saved. It can be logged but is never overdue. */
-  predatesSchedule: boolean;
+  /**
+   * The slot had passed when its schedule was saved, or the compound was locked on its date.
+   * Such a dose can be logged on its own day, and is never overdue or missed.
+   */
+  isExempt: boolean;
   state: DoseState;
 }
 
