@@ -63,6 +63,14 @@ CREATE TABLE `biometrics` (
 --> statement-breakpoint
 CREATE INDEX `biometrics_by_type` ON `biometrics` (`type`,`recorded_at`);--> statement-breakpoint
 CREATE INDEX `biometrics_by_local_date` ON `biometrics` (`local_date`,`recorded_at`);--> statement-breakpoint
+CREATE TABLE `compound_merges` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`first_compound_id` text NOT NULL,
+	`second_compound_id` text NOT NULL,
+	`is_merged` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `compounds` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
@@ -178,6 +186,52 @@ CREATE TABLE `sites` (
 	`updated_at` integer NOT NULL,
 	`name` text NOT NULL,
 	`is_in_rotation` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sync_authors` (
+	`table_name` text NOT NULL,
+	`record_id` text NOT NULL,
+	`updated_at` integer NOT NULL,
+	`device_id` text NOT NULL,
+	PRIMARY KEY(`table_name`, `record_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `sync_files` (
+	`file_key` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`device_id` text,
+	`device_name` text,
+	`written_at` text,
+	`attachment_name` text
+);
+--> statement-breakpoint
+CREATE TABLE `sync_outbox` (
+	`position` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`table_name` text NOT NULL,
+	`record_id` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sync_pending_changes` (
+	`table_name` text NOT NULL,
+	`record_id` text NOT NULL,
+	`awaited_table_name` text NOT NULL,
+	`awaited_record_id` text NOT NULL,
+	`waiting_since` text NOT NULL,
+	`change` text NOT NULL,
+	PRIMARY KEY(`table_name`, `record_id`)
+);
+--> statement-breakpoint
+CREATE INDEX `sync_pending_changes_by_awaited` ON `sync_pending_changes` (`awaited_table_name`,`awaited_record_id`);--> statement-breakpoint
+CREATE TABLE `sync_state` (
+	`device_id` text PRIMARY KEY NOT NULL,
+	`installation_id` text NOT NULL,
+	`next_sequence` integer NOT NULL,
+	`directory_handle` text,
+	`directory_name` text,
+	`needs_snapshot` integer NOT NULL,
+	`snapshot_stale_since` text,
+	`last_sync_at` text,
+	`problem` text
 );
 --> statement-breakpoint
 CREATE TABLE `tombstones` (
