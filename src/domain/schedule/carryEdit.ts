@@ -1,5 +1,12 @@
+import type { LocalDate } from '../time/localDate';
 import { scheduleDefinitionSchema } from './scheduleRules';
-import type { ScheduleDefinition } from './scheduleVersion';
+import type { ScheduleDefinition, ScheduleVersion } from './scheduleVersion';
+import { getVersionInForce, listPlannedSteps } from './timeline';
+
+export interface ScheduleStep {
+  effectiveDate: LocalDate;
+  definition: ScheduleDefinition;
+}
 
 /** Copies the definition out of a version, in canonical form. */
 export function toDefinition(schedule: ScheduleDefinition): ScheduleDefinition {
@@ -28,14 +35,30 @@ const copyPattern: CopyPart = ({ doseMicros, slotTimes }, source) => ({
 export function carryEdit(
   previous: ScheduleDefinition,
   edited: ScheduleDefinition,
-  steps: readonly ScheduleDefinition[],
-): ScheduleDefinition[] {
+  steps: readonly ScheduleStep[],
+): readonly ScheduleStep[] {
   return [copyDose, copyTimes, copyPattern].reduce((currentSteps, copyPart) => {
     const ownValueIndex = steps.findIndex(
-      (step) => !isSameDefinition(step, copyPart(step, previous)),
+      ({ definition }) => !isSameDefinition(definition, copyPart(definition, previous)),
     );
     return currentSteps.map((step, index) =>
-      ownValueIndex === -1 || index < ownValueIndex ? toDefinition(copyPart(step, edited)) : step,
+      ownValueIndex === -1 || index < ownValueIndex
+        ? { ...step, definition: toDefinition(copyPart(step.definition, edited)) }
+        : step,
     );
-  }, steps.map(toDefinition));
+  }, steps);
+}
+
+export function toStep(version: ScheduleVersion): ScheduleStep {
+  return { effectiveDate: version.effectiveDate, definition: toDefinition(version) };
+}
+
+/** The steps after `edit.effectiveDate`, as they stand once `edit` is saved. */
+export function listStepsAfterEdit(
+  versions: readonly ScheduleVersion[],
+  edit: ScheduleStep,
+): readonly ScheduleStep[] {
+  const previous = getVersionInForce(versions, edit.effectiveDate);
+  const steps = listPlannedSteps(versions, edit.effectiveDate).map(toStep);
+  return previous ? carryEdit(previous, edit.definition, steps) : steps;
 }
