@@ -1,7 +1,7 @@
 import { selectVersionsByCompound } from '@/db/queries/schedule.queries';
 import { selectLogsForRange } from '@/db/queries/scheduledDose.queries';
 import { resolveDoses } from '@/domain/dose/resolveDoses';
-import { isOpenDose, type ScheduledDose } from '@/domain/dose/scheduledDose';
+import { compareByDueAt, isOpenDose, type ScheduledDose } from '@/domain/dose/scheduledDose';
 import { isLocked } from '@/domain/entitlement/lockPeriod';
 import { groupBy } from '@/domain/groupBy';
 import { findNextDose } from '@/domain/schedule/expandSchedule';
@@ -40,7 +40,7 @@ export function listScheduledDoses(
         logs: logsByCompound.get(id) ?? [],
       }),
     )
-    .sort((left, right) => Date.parse(left.dueAt) - Date.parse(right.dueAt));
+    .sort(compareByDueAt);
 }
 
 interface OpenDoseFilter {

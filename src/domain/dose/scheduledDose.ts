@@ -25,3 +25,7 @@ export interface ScheduledDose extends ExpectedDose, MatchedLogs {
 export function isOpenDose({ state }: ScheduledDose): boolean {
   return state === 'upcoming' || state === 'due' || state === 'overdue';
 }
+
+export function compareByDueAt(left: ScheduledDose, right: ScheduledDose): number {
+  return Date.parse(left.dueAt) - Date.parse(right.dueAt);
+}

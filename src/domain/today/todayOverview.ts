@@ -1,0 +1,46 @@
+import type { Compound } from '../compound/compound';
+import type { Adherence } from '../dose/computeAdherence';
+import type { DoseLog } from '../dose/doseLog';
+import type { ScheduledDose } from '../dose/scheduledDose';
+import type { LocalDate } from '../time/localDate';
+import type { IsoInstant } from '../time/wallClock';
+
+export type CompoundDose = ScheduledDose & { compound: Compound };
+export type CompoundLog = DoseLog & { compound: Compound };
+
+export interface ProgressSummary {
+  type: 'progress';
+  loggedCount: number;
+  totalCount: number;
+  /** The listed dose to take next. Once all are logged, the next one on a later day, if any. */
+  nextDose: CompoundDose | null;
+}
+
+export interface CountdownSummary {
+  type: 'countdown';
+  nextDose: CompoundDose;
+  remainingDays: number;
+  /** The elapsed part of the wait since the last dose, from 0 to 1. */
+  progress: number;
+  lastTakenDate: LocalDate | null;
+  adherence: Adherence;
+}
+
+export type TodaySummary = ProgressSummary | CountdownSummary | { type: 'unscheduled' };
+
+export interface TodayOverview {
+  date: LocalDate;
+  now: IsoInstant;
+  activeCompoundCount: number;
+  archivedCompoundCount: number;
+  summary: TodaySummary;
+  /** Unlogged doses from earlier days that are still offered. */
+  earlierDoses: CompoundDose[];
+  todayDoses: CompoundDose[];
+  /** Today's logs that fill none of `todayDoses`: extra, as-needed, early and late ones. */
+  otherLogs: CompoundLog[];
+  /** The next dose of each compound that has none today. */
+  upcomingDoses: CompoundDose[];
+  /** Recent doses that have more than one log. */
+  duplicatedDoses: CompoundDose[];
+}

@@ -1,0 +1,91 @@
+import { selectCompounds } from '@/db/queries/compound.queries';
+import { selectLastTakenDate, selectLogsForRange } from '@/db/queries/scheduledDose.queries';
+import type { Compound } from '@/domain/compound/compound';
+import { MAX_CARRY_OVER_DAYS } from '@/domain/dose/resolveDoses';
+import { compareByDueAt, isOpenDose } from '@/domain/dose/scheduledDose';
+import { addDays, toLocalDate, type LocalDate } from '@/domain/time/localDate';
+import { summarizeCountdown, summarizeProgress } from '@/domain/today/summarizeDay';
+import type { CompoundDose, TodayOverview, TodaySummary } from '@/domain/today/todayOverview';
+
+import type { ServiceContext } from './context';
+import { findNextOpenDose, listScheduledDoses } from './scheduledDose.service';
+
+/** Days ahead that the main query covers, so that most compounds need no search of their own. */
+const LOOKAHEAD_DAYS = 7;
+const ADHERENCE_DAYS = 84;
+
+/** Omits the items whose compound is not in `compounds`. */
+function attachCompounds<Item extends { compoundId: string }>(
+  items: Item[],
+  compounds: Compound[],
+) {
+  return items.flatMap((item) => {
+    const compound = compounds.find(({ id }) => id === item.compoundId);
+    return compound ? [{ ...item, compound }] : [];
+  });
+}
+
+function buildSummary(
+  context: ServiceContext,
+  today: LocalDate,
+  listedDoses: CompoundDose[],
+  nextDose: CompoundDose | undefined,
+): TodaySummary {
+  if (listedDoses.length > 0) return summarizeProgress(listedDoses, nextDose);
+  if (!nextDose) return { type: 'unscheduled' };
+  const { compoundId } = nextDose;
+  const range = { startDate: addDays(today, -ADHERENCE_DAYS), endDate: today };
+  return summarizeCountdown({
+    today,
+    nextDose,
+    recentDoses: listScheduledDoses(context, { range, compoundId }),
+    lastTakenDate: selectLastTakenDate(context.db, compoundId),
+  });
+}
+
+export function getTodayOverview(context: ServiceContext): TodayOverview {
+  const now = context.clock.getNow();
+  const today = toLocalDate(now);
+  const compounds = selectCompounds(context.db);
+  const activeCompounds = compounds.filter(({ isArchived }) => !isArchived);
+  const range = {
+    startDate: addDays(today, -MAX_CARRY_OVER_DAYS),
+    endDate: addDays(today, LOOKAHEAD_DAYS),
+  };
+  const doses = attachCompounds(listScheduledDoses(context, { range }), activeCompounds);
+
+  const earlierDoses = doses.filter((dose) => dose.date < today && isOpenDose(dose));
+  const todayDoses = doses.filter((dose) => dose.date === today);
+  const laterDoses = attachCompounds(
+    activeCompounds.flatMap(
+      ({ id: compoundId }) =>
+        doses.find(
+          (dose) => dose.compoundId === compoundId && dose.date > today && isOpenDose(dose),
+        ) ??
+        findNextOpenDose(context, { compoundId, fromDate: addDays(range.endDate, 1) }) ??
+        [],
+    ),
+    activeCompounds,
+  ).sort(compareByDueAt);
+
+  const otherLogs = selectLogsForRange(context.db, { startDate: today, endDate: today })
+    .filter(
+      ({ id, localDate }) => localDate === today && !todayDoses.some(({ log }) => log?.id === id),
+    )
+    .sort((left, right) => Date.parse(left.takenAt) - Date.parse(right.takenAt));
+
+  return {
+    date: today,
+    now: now.toISOString(),
+    activeCompoundCount: activeCompounds.length,
+    archivedCompoundCount: compounds.length - activeCompounds.length,
+    summary: buildSummary(context, today, [...earlierDoses, ...todayDoses], laterDoses[0]),
+    earlierDoses,
+    todayDoses,
+    otherLogs: attachCompounds(otherLogs, activeCompounds),
+    upcomingDoses: laterDoses.filter(
+      (dose) => !todayDoses.some(({ compoundId }) => compoundId === dose.compoundId),
+    ),
+    duplicatedDoses: doses.filter(({ duplicateLogs }) => duplicateLogs.length > 0),
+  };
+}
