@@ -1,0 +1,134 @@
+import type { DoseLog, VialDeduction } from '../dose/doseLog';
+import { MINUTE_MS } from '../time/durations';
+import { toLocalDate, type LocalDate } from '../time/localDate';
+import type { IsoInstant } from '../time/wallClock';
+import { isExpired, type Vial } from './vial';
+import { getAvailableMicros, type VialLedger } from './vialLedger';
+import { listDrawQueue, type CompoundVials } from './vialOrder';
+
+export type StockNotice =
+  | { type: 'shortfall'; shortfallMicros: number }
+  | { type: 'beforeOpening' | 'vialExpired' | 'vialFinished' | 'vialOpened' };
+
+export interface DeductionPlan {
+  deductions: VialDeduction[];
+  stockNotice: StockNotice | null;
+}
+
+export interface DeductionRequest {
+  dose: Pick<DoseLog, 'amountMicros' | 'takenAt' | 'localDate'>;
+  /** The log as it was, when it is edited or restored. */
+  previousLog?: DoseLog;
+  /** A vial that the user picked. */
+  vialId?: string;
+  now: Date;
+}
+
+/** `ledgers` covers the vials in stock and those of the request, without the log's own deductions. */
+export type LedgerStock = CompoundVials & { ledgers: ReadonlyMap<string, VialLedger> };
+
+interface Source {
+  vialId: string;
+  maxMicros: number;
+}
+
+/** `instant`, or 1 ms after the latest movement when the clock has not passed that. */
+export function getInstantAfterMovements(stock: CompoundVials, instant: IsoInstant): IsoInstant {
+  const earliestTimesMs = [...stock.inStockVials, stock.lastClosedVial].map((vial) =>
+    vial?.lastMovedAt ? Date.parse(vial.lastMovedAt) + 1 : 0,
+  );
+  return new Date(Math.max(Date.parse(instant), ...earliestTimesMs)).toISOString();
+}
+
+function getDrawnAt(stock: CompoundVials, { dose, previousLog, now }: DeductionRequest) {
+  const [previousDeduction] = previousLog?.takenAt === dose.takenAt ? previousLog.deductions : [];
+  if (previousDeduction) return previousDeduction.drawnAt;
+  // The time picker has no seconds, so a dose of the current minute counts as the latest movement.
+  const isCurrent = now.getTime() - Date.parse(dose.takenAt) < MINUTE_MS;
+  return isCurrent ? getInstantAfterMovements(stock, dose.takenAt) : dose.takenAt;
+}
+
+function getAddedDate(vial: Vial): LocalDate {
+  return toLocalDate(new Date(vial.createdAt));
+}
+
+/** An unopened vial can open once it has been added and its predecessor is closed. */
+function canBeOpenOn(vial: Vial, date: LocalDate, { lastClosedVial }: CompoundVials): boolean {
+  if (vial.firstUsedDate !== null) return vial.firstUsedDate <= date;
+  const closedDate = lastClosedVial?.lastUsedAt ? lastClosedVial.lastMovedDate : null;
+  return getAddedDate(vial) <= date && (closedDate ?? date) <= date;
+}
+
+/** An edited log keeps its vials, unless it moves to a date before they were opened. */
+function listPreviousSources(
+  stock: LedgerStock,
+  { dose, previousLog }: DeductionRequest,
+): Source[] {
+  if (!previousLog) return [];
+  const keptDeductions = previousLog.deductions.filter(({ vialId }) => {
+    const vial = stock.ledgers.get(vialId)?.vial;
+    if (!vial) return false;
+    const openedVial = vial.openedDate === null && vial.firstUsedDate === previousLog.localDate;
+    const earliestDate = openedVial ? getAddedDate(vial) : (vial.firstUsedDate ?? '');
+    return dose.localDate >= previousLog.localDate || dose.localDate >= earliestDate;
+  });
+  // Only the last vial can give more than before; the earlier ones had run out at that time.
+  return keptDeductions.map(({ vialId, amountMicros }, index) => ({
+    vialId,
+    maxMicros: index === keptDeductions.length - 1 ? Infinity : amountMicros,
+  }));
+}
+
+function getDrawNotice(stock: LedgerStock, deductions: VialDeduction[], date: LocalDate) {
+  const draws = deductions.flatMap(({ vialId, amountMicros }) => {
+    const vial = stock.ledgers.get(vialId)?.vial;
+    return vial ? [{ vial, amountMicros }] : [];
+  });
+  if (draws.some(({ vial }) => isExpired(vial, date))) return 'vialExpired';
+  if (draws.some(({ vial }) => vial.firstUsedDate === null)) return 'vialOpened';
+  if (draws.some((draw) => draw.amountMicros === draw.vial.remainingMicros)) return 'vialFinished';
+  return null;
+}
+
+/** Decides which vials a taken dose draws from. No vial is ever overdrawn. */
+export function planDeductions(stock: LedgerStock, request: DeductionRequest): DeductionPlan {
+  const { dose, vialId, previousLog, now } = request;
+  const drawnAt = getDrawnAt(stock, request);
+  const queue = listDrawQueue(stock, toLocalDate(now));
+  const predatesStock = queue[0]
+    ? !canBeOpenOn(queue[0], dose.localDate, stock)
+    : dose.localDate < (stock.lastClosedVial?.lastMovedDate ?? '');
+  const ownSources = vialId
+    ? [{ vialId, maxMicros: Infinity }]
+    : listPreviousSources(stock, request);
+  if (predatesStock && ownSources.length === 0) {
+    return { deductions: [], stockNotice: { type: 'beforeOpening' } };
+  }
+  const queueSources = queue
+    .filter((vial) => !predatesStock && canBeOpenOn(vial, dose.localDate, stock))
+    .map((vial) => ({ vialId: vial.id, maxMicros: Infinity }));
+
+  const drawnMicrosByVial = new Map<string, number>();
+  let shortfallMicros = dose.amountMicros;
+  for (const source of [...ownSources, ...queueSources]) {
+    const ledger = stock.ledgers.get(source.vialId);
+    if (!ledger) continue;
+    const drawnMicros = drawnMicrosByVial.get(source.vialId) ?? 0;
+    const availableMicros = getAvailableMicros(ledger, drawnAt) - drawnMicros;
+    const amountMicros = Math.min(shortfallMicros, source.maxMicros, availableMicros);
+    if (amountMicros > 0) drawnMicrosByVial.set(source.vialId, drawnMicros + amountMicros);
+    shortfallMicros -= amountMicros;
+  }
+
+  const deductions = [...drawnMicrosByVial].map(([id, amountMicros]) => ({
+    vialId: id,
+    amountMicros,
+    drawnAt,
+  }));
+  if (shortfallMicros > 0)
+    return { deductions, stockNotice: { type: 'shortfall', shortfallMicros } };
+  const type = previousLog?.deductions.length
+    ? null
+    : getDrawNotice(stock, deductions, dose.localDate);
+  return { deductions, stockNotice: type && { type } };
+}

@@ -1,0 +1,52 @@
+import { compareText } from '../compareText';
+import type { LocalDate } from '../time/localDate';
+import { isExpired, type Vial } from './vial';
+
+/** One compound's stock. Its size does not grow with the number of past vials. */
+export interface CompoundVials {
+  inStockVials: Vial[];
+  /** The most recently used of the empty and discarded vials. */
+  lastClosedVial: Vial | undefined;
+}
+
+const NO_EXPIRY_DATE = '9999-12-31';
+
+/** Opened vials, the most recently used first; then unopened ones, the earliest expiry first. */
+function sortByDrawOrder(vials: readonly Vial[]): Vial[] {
+  return [...vials].sort(
+    (left, right) =>
+      compareText(right.lastUsedAt ?? '', left.lastUsedAt ?? '') ||
+      Number(left.firstUsedDate === null) - Number(right.firstUsedDate === null) ||
+      compareText(left.expiryDate ?? NO_EXPIRY_DATE, right.expiryDate ?? NO_EXPIRY_DATE) ||
+      compareText(left.createdAt, right.createdAt) ||
+      compareText(left.id, right.id),
+  );
+}
+
+/**
+ * The most recently used vial or, once that is closed, the next one that existed and was unexpired
+ * at that time. Reads neither the clock nor the stored states, so all devices agree after a sync.
+ */
+export function findActiveVial({ inStockVials, lastClosedVial }: CompoundVials): Vial | undefined {
+  const sortedVials = sortByDrawOrder(inStockVials);
+  const [firstVial] = sortedVials;
+  if (firstVial?.lastUsedAt && firstVial.lastUsedAt >= (lastClosedVial?.lastUsedAt ?? '')) {
+    return firstVial;
+  }
+  if (!lastClosedVial?.lastUsedAt) return undefined;
+  const { lastMovedAt, lastMovedDate } = lastClosedVial;
+  return sortedVials.find(
+    (vial) => vial.createdAt <= (lastMovedAt ?? '') && !isExpired(vial, lastMovedDate ?? ''),
+  );
+}
+
+/** The vials that doses draw from on `date`, in order. Only a vial already in use may be expired. */
+export function listDrawQueue(stock: CompoundVials, date: LocalDate): Vial[] {
+  const isInUse = ({ state, lastUsedAt }: Vial) =>
+    state === 'active' &&
+    lastUsedAt !== null &&
+    lastUsedAt >= (stock.lastClosedVial?.lastUsedAt ?? '');
+  return sortByDrawOrder(stock.inStockVials)
+    .sort((left, right) => Number(right.state === 'active') - Number(left.state === 'active'))
+    .filter((vial) => isInUse(vial) || !isExpired(vial, date));
+}
