@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 import { MAX_AMOUNT, fromMicros } from '../amount/micros';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../limits';
+import { createOptionalTextSchema, nameSchema } from '../textFields';
 import { COMPOUND_COLORS, DOSE_UNITS, type Compound, type CompoundColor } from './compound';
 
 export const doseMicrosSchema = z
@@ -10,22 +11,9 @@ export const doseMicrosSchema = z
   .positive('Enter a number above 0.')
   .refine((micros) => fromMicros(micros) <= MAX_AMOUNT, 'That number is too large.');
 
-function createOptionalTextSchema(maxLength: number) {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, `Use at most ${maxLength} characters.`)
-    .nullish()
-    .transform((text) => text || null);
-}
-
 /** The fields of a compound that the user edits. */
 export const compoundFieldsSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, 'Enter a name.')
-    .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
+  name: nameSchema,
   unit: z.enum(DOSE_UNITS),
   defaultDoseMicros: doseMicrosSchema,
   route: createOptionalTextSchema(MAX_NAME_LENGTH),

@@ -1,10 +1,6 @@
+import { compareText } from '../compareText';
 import type { LocalDate } from '../time/localDate';
 import type { ScheduleVersion } from './scheduleVersion';
-
-function compareText(left: string, right: string): number {
-  if (left === right) return 0;
-  return left < right ? -1 : 1;
-}
 
 /** `id` breaks ties, so that every device picks the same version after a sync. */
 function compareVersions(left: ScheduleVersion, right: ScheduleVersion): number {
