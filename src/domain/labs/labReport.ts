@@ -61,3 +61,6 @@ export interface LabMarkerAlias {
   printedName: string;
   displayName: string;
 }
+
+/** A result with the fields of its report that place it in time. */
+export type LabResult = LabMarker & Pick<LabReport, 'date' | 'collectedAt' | 'labName'>;

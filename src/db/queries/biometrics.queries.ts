@@ -1,0 +1,106 @@
+import { and, between, desc, eq, gte, lt } from 'drizzle-orm';
+
+import type { Biometric, BiometricType, BiometricUnit } from '@/domain/biometrics/biometric';
+import type { DateRange, LocalDate } from '@/domain/time/localDate';
+import type { IsoInstant } from '@/domain/time/wallClock';
+
+import type { Database } from '../database';
+import { createRecordNotFoundError } from '../records';
+import { biometrics } from '../schema/biometrics';
+
+/** Drops the columns that the row's type does not use. */
+export function toBiometric(row: typeof biometrics.$inferSelect): Biometric {
+  const { updatedAt: _updatedAt, value, unit, systolic, diastolic, ...common } = row;
+  if (row.type === 'note') return common as Biometric;
+  return {
+    ...common,
+    ...(row.type === 'bp' ? { systolic, diastolic } : { value, unit }),
+  } as Biometric;
+}
+
+/** Throws `recordNotFound` for an unknown id. */
+export function selectBiometric(db: Database, id: string): Biometric {
+  const row = db.select().from(biometrics).where(eq(biometrics.id, id)).get();
+  if (!row) throw createRecordNotFoundError(biometrics, id);
+  return toBiometric(row);
+}
+
+/** Newest first. */
+export function selectLatestBiometrics(
+  db: Database,
+  type: BiometricType,
+  limit: number,
+): Biometric[] {
+  return db
+    .select()
+    .from(biometrics)
+    .where(eq(biometrics.type, type))
+    .orderBy(desc(biometrics.recordedAt))
+    .limit(limit)
+    .all()
+    .map(toBiometric);
+}
+
+/** Entries of every type, oldest first. */
+export function selectBiometricsByDate(
+  db: Database,
+  { startDate, endDate }: DateRange,
+): Biometric[] {
+  return db
+    .select()
+    .from(biometrics)
+    .where(between(biometrics.localDate, startDate, endDate))
+    .orderBy(biometrics.localDate, biometrics.recordedAt)
+    .all()
+    .map(toBiometric);
+}
+
+export function hasBiometricAt(db: Database, type: BiometricType, recordedAt: IsoInstant): boolean {
+  const condition = and(eq(biometrics.type, type), eq(biometrics.recordedAt, recordedAt));
+  return db.select({ id: biometrics.id }).from(biometrics).where(condition).get() !== undefined;
+}
+
+interface MeasurementFilter {
+  type: BiometricType;
+  /** Inclusive. */
+  startInstant?: IsoInstant;
+  /** Exclusive. */
+  endInstant?: IsoInstant;
+}
+
+/**
+ * Oldest first. Returns tuples because an unbounded range can hold 50,000 rows, and Drizzle's
+ * row mapping would take longer than the query.
+ */
+export function selectMeasurementTuples(
+  db: Database,
+  { type, startInstant, endInstant }: MeasurementFilter,
+) {
+  const { recordedAt, localDate, value, unit, systolic, diastolic } = biometrics;
+  const isPressure = type === 'bp';
+  const rows = db
+    .select({
+      recordedAt,
+      localDate,
+      first: isPressure ? systolic : value,
+      second: isPressure ? diastolic : unit,
+    })
+    .from(biometrics)
+    .where(
+      and(
+        eq(biometrics.type, type),
+        startInstant === undefined ? undefined : gte(recordedAt, startInstant),
+        endInstant === undefined ? undefined : lt(recordedAt, endInstant),
+      ),
+    )
+    .orderBy(recordedAt)
+    .values();
+  return rows as MeasurementTuple[];
+}
+
+type MeasurementTuple = [
+  recordedAt: IsoInstant,
+  localDate: LocalDate,
+  valueOrSystolic: number,
+  unitOrDiastolic: BiometricUnit | number,
+];
