@@ -7,6 +7,7 @@ import type { Compound } from '@/domain/compound/compound';
 import type { DoseLog } from '@/domain/dose/doseLog';
 import type { ScheduledDose } from '@/domain/dose/scheduledDose';
 import type { ScheduleDefinition, ScheduleVersion } from '@/domain/schedule/scheduleVersion';
+import { DEFAULT_ROTATION } from '@/domain/site/site';
 import { MINUTE_MS } from '@/domain/time/durations';
 import { toLocalDate, type LocalDate } from '@/domain/time/localDate';
 import { getUtcOffsetMinutes, toInstant } from '@/domain/time/wallClock';
@@ -19,15 +20,6 @@ export interface Protocol extends Pick<
   /** In date order. Each takes effect on its `startDate`. */
   steps: ScheduleDefinition[];
 }
-
-const SITES = [
-  'Abdomen, upper left',
-  'Abdomen, upper right',
-  'Abdomen, lower left',
-  'Abdomen, lower right',
-  'Left thigh',
-  'Right thigh',
-];
 
 const toMidnightInstant = (date: LocalDate) => toInstant(date, '00:00').toISOString();
 
@@ -74,7 +66,7 @@ export function insertDoseLogs(
     if (!compound) return [];
     const reverseIndex = doses.length - index;
     const takenAt = new Date(Date.parse(dose.dueAt) + (((reverseIndex * 7) % 19) + 1) * MINUTE_MS);
-    const site = SITES[reverseIndex % SITES.length] ?? null;
+    const site = DEFAULT_ROTATION[reverseIndex % DEFAULT_ROTATION.length] ?? null;
     return [
       {
         id: context.createId(),

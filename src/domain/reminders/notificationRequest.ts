@@ -9,9 +9,8 @@ const remindedDoseSchema = z.object({
   compoundId: z.string(),
   date: z.string(),
   slot: z.enum(SLOTS),
-  /** With `doseMicros`, detects a schedule change between delivery and the user's response. */
+  /** Detects a schedule change between delivery and the user's response. */
   scheduleVersionId: z.string(),
-  doseMicros: z.number(),
 });
 
 /** Validates the copy of a request that the operating system hands back. */
@@ -24,6 +23,8 @@ export const notificationRequestSchema = z.object({
   trigger: z.enum(['wallClock', 'instant']),
   title: z.string(),
   body: z.string(),
+  /** Whether the text may name a compound or an amount. */
+  showsNames: z.boolean(),
   /** Empty unless `kind` is `dose`. */
   doses: z.array(remindedDoseSchema),
 });
@@ -51,4 +52,11 @@ export function getNotificationCategory({
 }: NotificationRequest): keyof typeof NOTIFICATION_CATEGORIES | undefined {
   if (doses.length === 0) return undefined;
   return doses.length === 1 ? 'singleDose' : 'multipleDoses';
+}
+
+export function isSameRequest(left: NotificationRequest, right: NotificationRequest): boolean {
+  // Parsing puts the keys in the schema's order.
+  const serialize = (request: NotificationRequest) =>
+    JSON.stringify(notificationRequestSchema.parse(request));
+  return left.id === right.id && serialize(left) === serialize(right);
 }
