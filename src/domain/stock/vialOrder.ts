@@ -12,7 +12,7 @@ export interface CompoundVials {
 const NO_EXPIRY_DATE = '9999-12-31';
 
 /** Opened vials, the most recently used first; then unopened ones, the earliest expiry first. */
-function sortByDrawOrder(vials: readonly Vial[]): Vial[] {
+function sortByPriority(vials: readonly Vial[]): Vial[] {
   return [...vials].sort(
     (left, right) =>
       compareText(right.lastUsedAt ?? '', left.lastUsedAt ?? '') ||
@@ -28,7 +28,7 @@ function sortByDrawOrder(vials: readonly Vial[]): Vial[] {
  * at that time. Reads neither the clock nor the stored states, so all devices agree after a sync.
  */
 export function findActiveVial({ inStockVials, lastClosedVial }: CompoundVials): Vial | undefined {
-  const sortedVials = sortByDrawOrder(inStockVials);
+  const sortedVials = sortByPriority(inStockVials);
   const [firstVial] = sortedVials;
   if (firstVial?.lastUsedAt && firstVial.lastUsedAt >= (lastClosedVial?.lastUsedAt ?? '')) {
     return firstVial;
@@ -40,13 +40,20 @@ export function findActiveVial({ inStockVials, lastClosedVial }: CompoundVials):
   );
 }
 
+/** The active vial, then the others in the order in which they would succeed it. */
+export function sortByDrawOrder(vials: readonly Vial[]): Vial[] {
+  return sortByPriority(vials).sort(
+    (left, right) => Number(right.state === 'active') - Number(left.state === 'active'),
+  );
+}
+
 /** The vials that doses draw from on `date`, in order. Only a vial already in use may be expired. */
 export function listDrawQueue(stock: CompoundVials, date: LocalDate): Vial[] {
   const isInUse = ({ state, lastUsedAt }: Vial) =>
     state === 'active' &&
     lastUsedAt !== null &&
     lastUsedAt >= (stock.lastClosedVial?.lastUsedAt ?? '');
-  return sortByDrawOrder(stock.inStockVials)
-    .sort((left, right) => Number(right.state === 'active') - Number(left.state === 'active'))
-    .filter((vial) => isInUse(vial) || !isExpired(vial, date));
+  return sortByDrawOrder(stock.inStockVials).filter(
+    (vial) => isInUse(vial) || !isExpired(vial, date),
+  );
 }

@@ -1,0 +1,106 @@
+import { selectCompound, selectCompounds } from '@/db/queries/compound.queries';
+import { selectDoseLog } from '@/db/queries/doseLog.queries';
+import { selectCompoundVials, selectVials } from '@/db/queries/vial.queries';
+import type { Compound } from '@/domain/compound/compound';
+import type { DoseLog } from '@/domain/dose/doseLog';
+import { findNearbyDose } from '@/domain/dose/findNearbyDose';
+import { MAX_CARRY_OVER_DAYS } from '@/domain/dose/resolveDoses';
+import type { ScheduledDose } from '@/domain/dose/scheduledDose';
+import { isLocked } from '@/domain/entitlement/lockPeriod';
+import { getVersionInForce } from '@/domain/schedule/timeline';
+import type { Vial } from '@/domain/stock/vial';
+import { sortByDrawOrder } from '@/domain/stock/vialOrder';
+import { addDays, toLocalDate, type LocalDate } from '@/domain/time/localDate';
+import type { IsoInstant } from '@/domain/time/wallClock';
+import { selectVersionsByCompound } from '@/db/queries/schedule.queries';
+
+import { listLockPeriods } from './compoundLock.service';
+import type { ServiceContext } from './context';
+import { getScheduledDose, type DoseSlot } from './dose.service';
+import { listScheduledDoses } from './scheduledDose.service';
+
+/** What the dose sheet was opened for. */
+export type DoseTarget =
+  | ({ type: 'expected'; compoundId: string } & DoseSlot)
+  | { type: 'log'; logId: string }
+  | { type: 'manual'; compoundId?: string; date?: LocalDate };
+
+export interface DoseOption {
+  compound: Compound;
+  /** The amount that the form starts with. */
+  amountMicros: number;
+  /** The vials in stock, and those that the edited log draws from. */
+  vials: Vial[];
+}
+
+export interface DoseEntry {
+  /** The compounds to choose from. Only a by-hand entry has more or fewer than one. */
+  options: DoseOption[];
+  dose: ScheduledDose | null;
+  /** The log to edit. */
+  log: DoseLog | null;
+  /** The id of the log that this entry creates, so that saving twice logs once. */
+  newLogId: string;
+}
+
+function listVialOptions({ db }: ServiceContext, compoundId: string, log: DoseLog | null): Vial[] {
+  if (log?.isImported) return [];
+  const inStockVials = sortByDrawOrder(selectCompoundVials(db, compoundId).inStockVials);
+  const drawnVialIds = (log?.deductions ?? [])
+    .map(({ vialId }) => vialId)
+    .filter((vialId) => !inStockVials.some(({ id }) => id === vialId));
+  return [...inStockVials, ...selectVials(db, drawnVialIds)];
+}
+
+function listManualOptions(context: ServiceContext, date: LocalDate): DoseOption[] {
+  const lockPeriods = listLockPeriods(context);
+  const versionsByCompound = selectVersionsByCompound(context.db, { startDate: date });
+  return selectCompounds(context.db)
+    .filter(({ id, isArchived }) => !isArchived && !isLocked(lockPeriods, id))
+    .map((compound) => {
+      // After a planned step, the schedule's dose is more current than the compound's default.
+      const version = getVersionInForce(versionsByCompound.get(compound.id) ?? [], date);
+      return {
+        compound,
+        amountMicros: version?.doseMicros ?? compound.defaultDoseMicros,
+        vials: listVialOptions(context, compound.id, null),
+      };
+    });
+}
+
+/** An expected dose that already has a log opens that log. */
+export function getDoseEntry(context: ServiceContext, target: DoseTarget): DoseEntry {
+  const newLogId = context.createId();
+  if (target.type === 'manual') {
+    const date = target.date ?? toLocalDate(context.clock.getNow());
+    return { options: listManualOptions(context, date), dose: null, log: null, newLogId };
+  }
+  const buildEntry = (
+    { compoundId, amountMicros }: Pick<DoseLog, 'compoundId' | 'amountMicros'>,
+    dose: ScheduledDose | null,
+    log: DoseLog | null,
+  ) => {
+    const compound = selectCompound(context.db, compoundId);
+    const vials = listVialOptions(context, compoundId, log);
+    return { options: [{ compound, amountMicros, vials }], dose, log, newLogId };
+  };
+  if (target.type === 'log') {
+    const log = selectDoseLog(context.db, target.logId);
+    return buildEntry(log, null, log);
+  }
+  const dose = getScheduledDose(context, target.compoundId, target);
+  return buildEntry(dose.log ?? { ...dose, amountMicros: dose.doseMicros }, dose, dose.log);
+}
+
+export function getNearbyDose(
+  context: ServiceContext,
+  { compoundId, takenAt }: { compoundId: string; takenAt: IsoInstant },
+): ScheduledDose | null {
+  const instant = new Date(takenAt);
+  const date = toLocalDate(instant);
+  const range = {
+    startDate: addDays(date, -MAX_CARRY_OVER_DAYS),
+    endDate: addDays(date, MAX_CARRY_OVER_DAYS),
+  };
+  return findNearbyDose(listScheduledDoses(context, { range, compoundId }), instant);
+}

@@ -1,0 +1,83 @@
+import { selectCompound, selectCompounds } from '@/db/queries/compound.queries';
+import { selectVersionsByCompound } from '@/db/queries/schedule.queries';
+import {
+  selectClosedVials,
+  selectCompoundVials,
+  selectLedgers,
+  selectVial,
+} from '@/db/queries/vial.queries';
+import type { Compound } from '@/domain/compound/compound';
+import { isOpenDose } from '@/domain/dose/scheduledDose';
+import { isLocked } from '@/domain/entitlement/lockPeriod';
+import { findNextDose } from '@/domain/schedule/expandSchedule';
+import { getDosesPerDay, type UpcomingDose } from '@/domain/stock/forecastStock';
+import { summarizeStock, type StockSummary } from '@/domain/stock/stockSummary';
+import { listMovements } from '@/domain/stock/vialLedger';
+import { addDays, toLocalDate, type LocalDate } from '@/domain/time/localDate';
+
+import { listLockPeriods } from './compoundLock.service';
+import type { ServiceContext } from './context';
+import { getPreferences } from './preferences.service';
+import { listScheduledDoses } from './scheduledDose.service';
+
+const FORECAST_WINDOW_DAYS = 90;
+
+/** Reads the schedule one window at a time, so that the forecast's cost follows the stock. */
+function* generateUpcomingDoses(
+  context: ServiceContext,
+  compoundId: string,
+  today: LocalDate,
+): Generator<UpcomingDose> {
+  // A locked compound has no open doses, so the search below would never end.
+  if (isLocked(listLockPeriods(context), compoundId)) return;
+  const versions =
+    selectVersionsByCompound(context.db, { startDate: today, compoundId }).get(compoundId) ?? [];
+  const ratesByVersion = new Map(versions.map((version) => [version.id, getDosesPerDay(version)]));
+
+  let startDate = findNextDose(versions, today)?.date;
+  while (startDate !== undefined) {
+    const range = { startDate, endDate: addDays(startDate, FORECAST_WINDOW_DAYS - 1) };
+    for (const dose of listScheduledDoses(context, { range, compoundId }).filter(isOpenDose)) {
+      yield { ...dose, dosesPerDay: ratesByVersion.get(dose.scheduleVersionId) ?? 1 };
+    }
+    startDate = findNextDose(versions, addDays(range.endDate, 1))?.date;
+  }
+}
+
+function summarizeCompound(context: ServiceContext, compound: Compound): StockSummary | null {
+  const today = toLocalDate(context.clock.getNow());
+  return summarizeStock({
+    compound,
+    stock: selectCompoundVials(context.db, compound.id),
+    doses: generateUpcomingDoses(context, compound.id, today),
+    leadDays: getPreferences(context).lowStockLeadDays,
+    today,
+  });
+}
+
+/** Null when the compound has no vials. */
+export function getStockSummary(context: ServiceContext, compoundId: string): StockSummary | null {
+  return summarizeCompound(context, selectCompound(context.db, compoundId));
+}
+
+/** The non-archived compounds that have vials. */
+export function listStockSummaries(context: ServiceContext): StockSummary[] {
+  return selectCompounds(context.db)
+    .filter(({ isArchived }) => !isArchived)
+    .flatMap((compound) => summarizeCompound(context, compound) ?? []);
+}
+
+export function listPastVials(
+  { db }: ServiceContext,
+  { compoundId, limit }: { compoundId: string; limit: number },
+) {
+  const pastVials = selectClosedVials(db, compoundId, limit + 1);
+  return { vials: pastVials.slice(0, limit), hasMore: pastVials.length > limit };
+}
+
+/** Movements are newest first. */
+export function getVialDetail({ db }: ServiceContext, vialId: string) {
+  const vial = selectVial(db, vialId);
+  const movements = selectLedgers(db, [vial]).flatMap(listMovements).reverse();
+  return { vial, compound: selectCompound(db, vial.compoundId), movements };
+}
