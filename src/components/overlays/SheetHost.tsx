@@ -1,0 +1,83 @@
+import { createContext, use, useCallback, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+
+export const SHEET_ANIMATION_MS = 240;
+
+interface SheetEntry {
+  id: number;
+  element: ReactNode;
+  isClosing: boolean;
+}
+
+interface SheetControls {
+  isClosing: boolean;
+  /** Closes the enclosing sheet without asking. */
+  close(): void;
+}
+
+/** Resolves as soon as the sheet starts to close. `element` must render a `Sheet`. */
+type OpenSheet = (element: ReactNode) => Promise<void>;
+
+const OpenSheetContext = createContext<OpenSheet | null>(null);
+export const SheetControlsContext = createContext<SheetControls | null>(null);
+
+export function useOpenSheet(): OpenSheet {
+  const openSheet = use(OpenSheetContext);
+  if (!openSheet) throw new Error('useOpenSheet must be called inside SheetHost');
+  return openSheet;
+}
+
+export function useSheet(): SheetControls {
+  const controls = use(SheetControlsContext);
+  if (!controls) throw new Error('useSheet must be called inside an open sheet');
+  return controls;
+}
+
+/**
+ * Holds the sheets of one stack screen. A screen pushed on top, such as the paywall, covers them
+ * and leaves their forms intact.
+ */
+export function SheetHost({ children }: { children: ReactNode }) {
+  const [entries, setEntries] = useState<(SheetEntry & SheetControls)[]>([]);
+  const nextIdRef = useRef(0);
+
+  const openSheet = useCallback<OpenSheet>(
+    (element) =>
+      new Promise((resolve) => {
+        const id = nextIdRef.current++;
+        function close() {
+          Keyboard.dismiss();
+          setEntries((stack) =>
+            stack.map((entry) => (entry.id === id ? { ...entry, isClosing: true } : entry)),
+          );
+          setTimeout(
+            () => setEntries((stack) => stack.filter((entry) => entry.id !== id)),
+            SHEET_ANIMATION_MS,
+          );
+          resolve();
+        }
+        Keyboard.dismiss();
+        setEntries((stack) => [...stack, { id, element, isClosing: false, close }]);
+      }),
+    [],
+  );
+
+  const topEntry = entries.findLast((entry) => !entry.isClosing);
+  return (
+    <OpenSheetContext value={openSheet}>
+      <View className="flex-1" aria-hidden={Boolean(topEntry)}>
+        {children}
+      </View>
+      {entries.map((entry) => (
+        <View
+          key={entry.id}
+          aria-hidden={entry !== topEntry}
+          className="absolute inset-0"
+          style={{ pointerEvents: entry.isClosing ? 'none' : 'auto' }}
+        >
+          <SheetControlsContext value={entry}>{entry.element}</SheetControlsContext>
+        </View>
+      ))}
+    </OpenSheetContext>
+  );
+}
