@@ -94,7 +94,15 @@ module.exports = defineConfig([
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },
-  { files: ['bench/runBenchmarks.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: [
+      'bench/runBenchmarks.ts',
+      'e2e/support/scene.ts',
+      'src/navigation/*',
+      'src/screens/*/routes.ts',
+    ],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   {
     files: ['index.ts', 'src/**', 'modules/**'],
     rules: {

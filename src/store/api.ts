@@ -23,6 +23,7 @@ export const ALL_TAGS = [
   'Clock',
   'Consent',
   'Entitlement',
+  'Locale',
   'Preferences',
   'Provider',
   'Reminders',
@@ -43,7 +44,7 @@ export const api = createApi({
 export function callService<Result, Argument = void>(
   service: (context: ServiceContext, argument: Argument) => Result | Promise<Result>,
 ) {
-  return async (argument: Argument, { extra }: BaseQueryApi) => {
+  return async (argument: NoInfer<Argument>, { extra }: BaseQueryApi) => {
     try {
       // RTK Query rejects undefined as data.
       const data = (await service(extra as ServiceContext, argument)) ?? null;

@@ -1,13 +1,17 @@
 import { api } from './api';
 import type { StartAppListening } from './createAppStore';
-import { appForegrounded } from './lifecycleActions';
+import { appForegrounded, appLaunched } from './lifecycleActions';
 
 /** Registers the work that follows launch, foreground and data changes. */
 export function registerListeners(startListening: StartAppListening): void {
   startListening({
+    actionCreator: appLaunched,
+    effect: (_action, { extra }) => extra.shareSheet.removeTemporaryFiles(),
+  });
+  startListening({
     actionCreator: appForegrounded,
     effect: (_action, { dispatch }) => {
-      dispatch(api.util.invalidateTags(['Clock']));
+      dispatch(api.util.invalidateTags(['Clock', 'Locale']));
     },
   });
 }

@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withUniwindConfig } = require('uniwind/metro');
+
+/** Both paths are relative to the working directory, which is always the repository root. */
+module.exports = function createMetroConfig(projectRoot, cssEntryFile) {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [__dirname];
+  // Inline requires evaluate a module on first use, which keeps it out of the launch time.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+  return withUniwindConfig(config, { cssEntryFile, dtsFile: './src/uniwind-types.d.ts' });
+};

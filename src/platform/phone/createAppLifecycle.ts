@@ -1,0 +1,21 @@
+import { reloadAppAsync } from 'expo';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import type { AppLifecycle, AppLifecycleState } from '../appLifecycle';
+
+function toLifecycleState(status: AppStateStatus): AppLifecycleState {
+  return status === 'active' || status === 'background' ? status : 'inactive';
+}
+
+export function createAppLifecycle(): AppLifecycle {
+  return {
+    getState: () => toLifecycleState(AppState.currentState),
+    addListener(listener) {
+      const subscription = AppState.addEventListener('change', (status) =>
+        listener(toLifecycleState(status)),
+      );
+      return () => subscription.remove();
+    },
+    reload: () => reloadAppAsync(),
+  };
+}

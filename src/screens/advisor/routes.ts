@@ -1,0 +1,5 @@
+import type { ScreenLoaders } from '@/navigation/screenLoaders';
+
+export type AdvisorRoutes = Record<never, never>;
+
+export const advisorScreens: ScreenLoaders<AdvisorRoutes> = {};

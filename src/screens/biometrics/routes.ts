@@ -1,0 +1,5 @@
+import type { ScreenLoaders } from '@/navigation/screenLoaders';
+
+export type BiometricRoutes = Record<never, never>;
+
+export const biometricScreens: ScreenLoaders<BiometricRoutes> = {};

@@ -1,0 +1,5 @@
+import type { ScreenLoaders } from '@/navigation/screenLoaders';
+
+export type DoseRoutes = Record<never, never>;
+
+export const doseScreens: ScreenLoaders<DoseRoutes> = {};

@@ -1,0 +1,5 @@
+import type { ScreenLoaders } from '@/navigation/screenLoaders';
+
+export type ScheduleRoutes = Record<never, never>;
+
+export const scheduleScreens: ScreenLoaders<ScheduleRoutes> = {};
