@@ -8,3 +8,22 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// Jest compiles no CSS, so theme variables have no values.
+jest.mock('uniwind', () => ({
+  ...jest.requireActual('uniwind'),
+  useCSSVariable: (name) => (Array.isArray(name) ? name.map(() => '#808080') : '#808080'),
+}));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+// FlashList renders no item until it has measured its viewport.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
+}));
+
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+// The test renderer has no native node handles, so this hook only logs a warning.
+jest.mock('@gorhom/bottom-sheet/src/hooks/useScrollableSetter', () => ({
+  useScrollableSetter: () => {},
+}));

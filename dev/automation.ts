@@ -1,0 +1,44 @@
+import { navigationRef } from '@/navigation/navigationRef';
+import { updatePreferences } from '@/services/preferences.service';
+import { ALL_TAGS, api } from '@/store/api';
+import { appForegrounded } from '@/store/lifecycleActions';
+
+import { grantPaidTier } from '../test/support/setTier';
+import type { DevEnvironment } from './DevEnvironment';
+import type { FakeAdapters } from './fakes/createFakeAdapters';
+import { loadSampleData, type SampleProfile } from './sampleData/loadSampleData';
+
+declare global {
+  /** Lets browser tests and the developer console drive the dev entry. */
+  var vialnoteDev: ReturnType<typeof createAutomation>;
+}
+
+export function createAutomation({ store, adapters }: DevEnvironment) {
+  const refreshQueries = () => void store.dispatch(api.util.invalidateTags([...ALL_TAGS]));
+  return {
+    store,
+    /** In the browser, an adapter that `createBrowserAdapters` does not replace is its fake. */
+    adapters: adapters as DevEnvironment['adapters'] & FakeAdapters,
+    navigationRef,
+    refreshQueries,
+    completeOnboarding() {
+      const disclaimerAcknowledgedAt = adapters.clock.getNow().toISOString();
+      updatePreferences(store.context, { hasCompletedOnboarding: true, disclaimerAcknowledgedAt });
+      refreshQueries();
+    },
+    async grantPaidTier() {
+      await adapters.billing.purchase('yearly');
+      grantPaidTier(store.context);
+      refreshQueries();
+    },
+    async loadSample(profile: SampleProfile) {
+      if (profile === 'stack') await this.grantPaidTier();
+      loadSampleData(store.context, profile);
+      this.completeOnboarding();
+    },
+    setNow(now: Date | string) {
+      adapters.clock.setNow(now);
+      store.dispatch(appForegrounded());
+    },
+  };
+}

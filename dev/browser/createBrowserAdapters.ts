@@ -1,0 +1,37 @@
+import './preview.css';
+
+import { TextInput } from 'react-native';
+
+import type { DevAdapters } from '../DevEnvironment';
+import { createFakeAdapters } from '../fakes/createFakeAdapters';
+import { FakeBilling } from '../fakes/FakeBilling';
+import { OffsetClock } from '../fakes/OffsetClock';
+import { createCamera } from './createCamera';
+import { createDocumentPicker } from './createDocumentPicker';
+import { createLocalStorageStore } from './createLocalStorageStore';
+import { createPdfRenderer } from './createPdfRenderer';
+import { createPersistentDriver } from './createPersistentDriver';
+import { createPhotoLibrary } from './createPhotoLibrary';
+import { createShareSheet } from './createShareSheet';
+
+// The bottom sheet calls this when an input blurs, and react-native-web lacks it.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+
+export async function createBrowserAdapters(): Promise<DevAdapters> {
+  const keyValueStore = createLocalStorageStore();
+  const clock = new OffsetClock(keyValueStore);
+  const fakes = createFakeAdapters(await createPersistentDriver(), clock);
+  document.addEventListener('visibilitychange', () =>
+    fakes.appLifecycle.setState(document.hidden ? 'background' : 'active'),
+  );
+  return {
+    ...fakes,
+    billing: new FakeBilling(clock, keyValueStore),
+    camera: createCamera(),
+    documentPicker: createDocumentPicker(),
+    keyValueStore,
+    pdfRenderer: createPdfRenderer(),
+    photoLibrary: createPhotoLibrary(),
+    shareSheet: createShareSheet(),
+  };
+}

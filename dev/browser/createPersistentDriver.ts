@@ -1,0 +1,26 @@
+import { get, set } from 'idb-keyval';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
+
+import type { DatabaseDriver } from '@/platform/database';
+
+import { createSqlJsDriver } from '../fakes/createSqlJsDriver';
+
+const DATABASE_KEY = 'vialnote.db';
+const SAVE_DELAY_MS = 100;
+
+/** sql.js, saved to IndexedDB shortly after each write. */
+export async function createPersistentDriver(): Promise<DatabaseDriver> {
+  const [{ Database }, bytes] = await Promise.all([initSqlJs(), get<Uint8Array>(DATABASE_KEY)]);
+  const driver = createSqlJsDriver(new Database(bytes));
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  return {
+    readFiles: driver.readFiles,
+    executeSql(source, params) {
+      if (!/^\s*(select|pragma)\b/i.test(source)) {
+        clearTimeout(saveTimer);
+        saveTimer = setTimeout(() => set(DATABASE_KEY, driver.exportBytes()), SAVE_DELAY_MS);
+      }
+      return driver.executeSql(source, params);
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import { App } from '@/App';
+import { createAppStore } from '@/store/createAppStore';
+
+import { createAutomation } from './automation';
+import type { DevAdapters } from './DevEnvironment';
+import { DevPanel } from './panel/DevPanel';
+
+export function createDevApp(adapters: DevAdapters) {
+  const store = createAppStore(adapters);
+  const environment = { store, adapters };
+  globalThis.vialnoteDev = createAutomation(environment);
+
+  return function DevApp() {
+    return (
+      <App store={store}>
+        <DevPanel {...environment} />
+      </App>
+    );
+  };
+}
