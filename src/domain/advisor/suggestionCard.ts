@@ -27,7 +27,7 @@ export const changeSlotsSchema = z.object({
 export const changeScheduleSchema = z.object({
   action: z.literal('changeSchedule'),
   pattern: patternSchema,
-  startDate: z.string().optional(),
+  startDate: z.string(),
 });
 
 export const pauseSchema = z.object({ action: z.literal('pause') });

@@ -1,0 +1,40 @@
+import { formatStructuredBlock } from './scriptedResponses';
+
+const ACTIVE_COMPOUND_PATTERN = /^- ("(?:[^"\\]|\\.)*").* per dose; (.*)$/gm;
+const ADHERENCE_PATTERN = /^- "(.*?)": .*adherence (\d+ of \d+)/gm;
+
+function formatAdherenceTable(systemText: string): string {
+  const rows = [...systemText.matchAll(ADHERENCE_PATTERN)].map(
+    ([, name, counts]) => `| ${name} | ${counts} |`,
+  );
+  if (rows.length === 0) return 'I cannot see any scheduled doses in what you shared.';
+  return [
+    'Here are your **last 90 days**:\n',
+    '| Compound | Taken |',
+    '| --- | --- |',
+    ...rows,
+  ].join('\n');
+}
+
+/** A scripted reply with two cards and a memory item, for the compounds in `systemText`. */
+export function buildDemoReply(systemText: string): string {
+  const [first, second = first] = [...systemText.matchAll(ACTIVE_COMPOUND_PATTERN)].map(
+    ([, quotedName = '', schedule = '']) => ({ name: JSON.parse(quotedName), schedule }),
+  );
+  const summary = formatAdherenceTable(systemText);
+  if (!first || !second) {
+    return `${summary}\n\nThis demo suggests changes once **Protocol** is shared and a compound has a schedule.`;
+  }
+  const block = formatStructuredBlock({
+    suggestions: [
+      {
+        action: 'changeSlots',
+        compound: first.name,
+        slots: [first.schedule.includes('Night') ? 'morning' : 'night'],
+      },
+      { action: 'changeDose', compound: second.name },
+    ],
+    memory: [{ kind: 'goal', text: 'Keep shots at one time of day' }],
+  });
+  return `${summary}\n\nNothing changes until you apply a card.${block}`;
+}
