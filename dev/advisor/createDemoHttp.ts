@@ -16,11 +16,18 @@ const TOKEN_DELAY_MS = 25;
 
 export type DemoOutcome = 'reply' | ScriptedFailure;
 
-/** Set by the dev panel. */
-export const demoProvider: { outcome: DemoOutcome } = { outcome: 'reply' };
+let forcedOutcome: DemoOutcome = 'reply';
+
+/** Decides how the demo address answers from now on. */
+export const demoProvider = {
+  getOutcome: () => forcedOutcome,
+  setOutcome(outcome: DemoOutcome) {
+    forcedOutcome = outcome;
+  },
+};
 
 async function answerDemoRequest({ method, body = '' }: HttpRequest): Promise<HttpResponse> {
-  if (demoProvider.outcome !== 'reply') return SCRIPTED_FAILURES[demoProvider.outcome]();
+  if (forcedOutcome !== 'reply') return SCRIPTED_FAILURES[forcedOutcome]();
   if (method === 'GET') {
     return createResponse([JSON.stringify({ data: DEMO_MODELS.map((id) => ({ id })) })]);
   }

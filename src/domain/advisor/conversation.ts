@@ -39,3 +39,10 @@ export const conversationTitleSchema = z
   .trim()
   .min(1, 'Enter a name.')
   .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
+
+/** The start of the first message, cut between words. */
+export function buildConversationTitle(firstMessage: string): string {
+  const text = firstMessage.replace(/\s+/g, ' ');
+  if (text.length <= MAX_NAME_LENGTH) return text;
+  return `${text.slice(0, MAX_NAME_LENGTH - 1).replace(/ \S*$|[\ud800-\udbff]$/, '')}…`;
+}
