@@ -20,10 +20,7 @@ import { createUpgradeRequiredError, isFeatureAllowed } from './entitlement.serv
 import { defineStoredValue } from './storedValue';
 
 /** The compound that the free tier keeps unlocked. Stored so that later imports cannot change it. */
-const storedSelection = defineStoredValue(
-  'unlockedCompound',
-  z.object({ compoundId: z.string(), isUserChoice: z.boolean() }).optional(),
-);
+const storedUnlockedId = defineStoredValue('unlockedCompoundId', z.string().optional());
 
 export interface CompoundLockState {
   id: string;
@@ -31,13 +28,6 @@ export interface CompoundLockState {
   color: CompoundColor;
   lastTakenAt: IsoInstant | null;
   isLocked: boolean;
-}
-
-export interface LockSummary {
-  /** Every non-archived compound. */
-  compounds: CompoundLockState[];
-  /** False while the unlocked compound is still the automatic selection. */
-  isUserChoice: boolean;
 }
 
 export function listLockPeriods({ db }: ServiceContext): LockPeriod[] {
@@ -61,14 +51,14 @@ function findMostRecentlyDosedId({ db }: ServiceContext, compoundIds: string[]) 
 
 function resolveLockedIds(context: ServiceContext): string[] {
   if (isFeatureAllowed(context, 'multipleCompounds')) {
-    storedSelection.remove(context);
+    storedUnlockedId.remove(context);
     return [];
   }
   const activeIds = selectActiveCompounds(context.db).map(({ id }) => id);
-  let unlockedId = storedSelection.read(context)?.compoundId;
+  let unlockedId = storedUnlockedId.read(context);
   if (unlockedId === undefined || !activeIds.includes(unlockedId)) {
     unlockedId = findMostRecentlyDosedId(context, activeIds);
-    if (unlockedId) storedSelection.write(context, { compoundId: unlockedId, isUserChoice: false });
+    if (unlockedId) storedUnlockedId.write(context, unlockedId);
   }
   return activeIds.filter((id) => id !== unlockedId);
 }
@@ -96,18 +86,16 @@ export function chooseUnlockedCompound(context: ServiceContext, compoundId: stri
   if (!selectActiveCompounds(context.db).some(({ id }) => id === compoundId)) {
     throw createRecordNotFoundError(compounds, compoundId);
   }
-  storedSelection.write(context, { compoundId, isUserChoice: true });
+  storedUnlockedId.write(context, compoundId);
   applyCompoundLocks(context);
 }
 
-export function getLockSummary(context: ServiceContext): LockSummary {
+/** Every non-archived compound, oldest first. */
+export function listCompoundLocks(context: ServiceContext): CompoundLockState[] {
   const periods = listLockPeriods(context);
-  return {
-    compounds: selectActiveCompounds(context.db).map((compound) => ({
-      ...compound,
-      lastTakenAt: selectLastTakenAt(context.db, compound.id),
-      isLocked: isLocked(periods, compound.id),
-    })),
-    isUserChoice: storedSelection.read(context)?.isUserChoice ?? false,
-  };
+  return selectActiveCompounds(context.db).map((compound) => ({
+    ...compound,
+    lastTakenAt: selectLastTakenAt(context.db, compound.id),
+    isLocked: isLocked(periods, compound.id),
+  }));
 }

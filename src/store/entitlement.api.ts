@@ -1,4 +1,4 @@
-import { chooseUnlockedCompound, getLockSummary } from '@/services/compoundLock.service';
+import { chooseUnlockedCompound, listCompoundLocks } from '@/services/compoundLock.service';
 import { getEntitlement } from '@/services/entitlement.service';
 
 import { api, callService } from './api';
@@ -12,8 +12,8 @@ export const entitlementApi = api.injectEndpoints({
       queryFn: callService(getEntitlement),
       providesTags: ['Entitlement'],
     }),
-    getLockSummary: build.query({
-      queryFn: callService(getLockSummary),
+    listCompoundLocks: build.query({
+      queryFn: callService(listCompoundLocks),
       providesTags: ['Entitlement', 'Compound', 'DoseLog'],
     }),
     chooseUnlockedCompound: build.mutation({
@@ -23,5 +23,8 @@ export const entitlementApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetEntitlementQuery, useGetLockSummaryQuery, useChooseUnlockedCompoundMutation } =
-  entitlementApi;
+export const {
+  useGetEntitlementQuery,
+  useListCompoundLocksQuery,
+  useChooseUnlockedCompoundMutation,
+} = entitlementApi;

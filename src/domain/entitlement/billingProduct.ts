@@ -1,4 +1,4 @@
-import type { PlanId } from './entitlement';
+import type { PlanId, Tier } from './entitlement';
 
 export interface TrialPeriod {
   count: number;
@@ -25,4 +25,20 @@ export function computeYearlySavingPercent(products: readonly BillingProduct[]):
     ((twelveMonthsMicros - yearly.priceMicros) * 100) / twelveMonthsMicros,
   );
   return percent > 0 ? percent : null;
+}
+
+const OFFERED_PLAN_IDS: Record<Tier, PlanId[]> = {
+  free: ['yearly', 'monthly', 'lifetime'],
+  // On Google Play, a second subscription would be billed beside the first.
+  pro: ['lifetime'],
+};
+
+/** The products that a user on `tier` can buy, in display order. */
+export function listOfferedProducts(
+  products: readonly BillingProduct[],
+  tier: Tier,
+): BillingProduct[] {
+  return OFFERED_PLAN_IDS[tier].flatMap((planId) =>
+    products.filter((product) => product.planId === planId),
+  );
 }
