@@ -1,3 +1,4 @@
+import type { CycleProgress } from '@/domain/schedule/cycleProgress';
 import { getSlotTime } from '@/domain/schedule/doseTime';
 import type { ScheduleDefinition, ScheduleType } from '@/domain/schedule/scheduleVersion';
 import type { Slot, SlotTimes } from '@/domain/schedule/slot';
@@ -106,4 +107,9 @@ export function describeSchedule(
     describePattern(definition, options.today),
     describeTimes(definition, options),
   );
+}
+
+/** "Day 3 of 5 on", "Day 12 of 20" */
+export function describeCycleProgress({ phase, day, dayCount }: CycleProgress): string {
+  return phase === 'run' ? `Day ${day} of ${dayCount}` : `Day ${day} of ${dayCount} ${phase}`;
 }

@@ -1,3 +1,5 @@
+import type { Compound } from '@/domain/compound/compound';
+import type { CompoundFields } from '@/domain/compound/compoundRules';
 import {
   archiveCompound,
   createCompound,
@@ -27,7 +29,7 @@ export const compoundApi = api.injectEndpoints({
       queryFn: callService(getCompoundDetail),
       providesTags: OVERVIEW_TAGS,
     }),
-    createCompound: build.mutation({
+    createCompound: build.mutation<Compound, CompoundFields>({
       queryFn: callService(createCompound),
       invalidatesTags: COMPOUND_CHANGE_TAGS,
     }),

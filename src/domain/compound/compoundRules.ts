@@ -1,6 +1,8 @@
 import { z } from 'zod/v3';
 
 import { MAX_AMOUNT, fromMicros } from '../amount/micros';
+import { createAmountField } from '../amount/numberFields';
+import type { DecimalSeparator } from '../amount/parseDecimal';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../limits';
 import { createOptionalTextSchema, nameSchema } from '../textFields';
 import { COMPOUND_COLORS, DOSE_UNITS, type Compound, type CompoundColor } from './compound';
@@ -22,6 +24,11 @@ export const compoundFieldsSchema = z.object({
 });
 
 export type CompoundFields = z.input<typeof compoundFieldsSchema>;
+
+/** The same rules for the editor, where the default dose is typed text. */
+export function createCompoundFormSchema(decimalSeparator: DecimalSeparator) {
+  return compoundFieldsSchema.extend({ defaultDoseMicros: createAmountField(decimalSeparator) });
+}
 
 /** Two names with the same key mean the same compound. */
 export function getCompoundNameKey(name: string): string {

@@ -23,12 +23,27 @@ export interface DoseEntry {
 
 export type HistoryEntry = LogEntry | DoseEntry;
 
-export type EntryStatus = 'taken' | 'skipped' | 'missed' | 'planned' | 'takenOtherDay';
+const ENTRY_STATUSES = ['taken', 'takenOtherDay', 'skipped', 'missed', 'planned'] as const;
+export type EntryStatus = (typeof ENTRY_STATUSES)[number];
+
+export interface StatusCount {
+  status: EntryStatus;
+  count: number;
+}
 
 export function getEntryStatus(entry: HistoryEntry): EntryStatus {
   if (entry.kind === 'log') return entry.log.status;
   if (entry.dose.log) return 'takenOtherDay';
   return entry.dose.state === 'missed' ? 'missed' : 'planned';
+}
+
+/** Omits the statuses that no entry has. */
+export function countEntriesByStatus(entries: readonly HistoryEntry[]): StatusCount[] {
+  const entriesByStatus = groupBy(entries, getEntryStatus);
+  return ENTRY_STATUSES.map((status) => ({
+    status,
+    count: entriesByStatus.get(status)?.length ?? 0,
+  })).filter(({ count }) => count > 0);
 }
 
 /** `duplicateKeys` holds the `getDoseKey` of each expected dose that has several logs. */

@@ -1,5 +1,5 @@
 import { createInvalidInputError } from '../parseInput';
-import { isLocalDate, type LocalDate } from '../time/localDate';
+import { addDays, countDaysBetween, isLocalDate, type LocalDate } from '../time/localDate';
 import type { ScheduleStep } from './carryEdit';
 import type { ScheduleDefinition } from './scheduleVersion';
 
@@ -46,4 +46,13 @@ export function planResume(
   return steps[0]?.effectiveDate === today
     ? steps
     : [{ effectiveDate: today, definition: resumed }, ...steps];
+}
+
+/** Delays a step by the length of the pause, so that no dose level is cut short. */
+export function suggestStepDate(
+  suspendedDate: LocalDate,
+  pauseDate: LocalDate,
+  today: LocalDate,
+): LocalDate {
+  return addDays(today, countDaysBetween(pauseDate, suspendedDate));
 }

@@ -1,5 +1,5 @@
 import { compareText } from '../compareText';
-import type { LocalDate } from '../time/localDate';
+import { addDays, type LocalDate } from '../time/localDate';
 import type { ScheduleVersion } from './scheduleVersion';
 
 /** `id` breaks ties, so that every device picks the same version after a sync. */
@@ -61,4 +61,26 @@ export function findPause(
       ({ isPaused, validFrom }) => isPaused && validFrom === current.validFrom,
     ) ?? current;
   return { version, suspendedSteps: listPlannedSteps(versions, version.effectiveDate) };
+}
+
+export interface SchedulePeriod {
+  version: ScheduleVersion;
+  /** Null for the version that is still in force. */
+  lastDate: LocalDate | null;
+}
+
+/** The versions that have been in force up to `date`, oldest first. A pause is one period. */
+export function listPeriods(
+  versions: readonly ScheduleVersion[],
+  date: LocalDate,
+): SchedulePeriod[] {
+  return buildTimeline(versions)
+    .filter(
+      ({ effectiveDate, isPaused }, index, timeline) =>
+        effectiveDate <= date && !(isPaused && timeline[index - 1]?.isPaused),
+    )
+    .map((version, index, started) => {
+      const nextVersion = started[index + 1];
+      return { version, lastDate: nextVersion ? addDays(nextVersion.effectiveDate, -1) : null };
+    });
 }

@@ -1,5 +1,10 @@
+import type { EditorTarget } from '@/domain/schedule/editorDefaults';
 import type { ScreenLoaders } from '@/navigation/screenLoaders';
 
-export type ScheduleRoutes = Record<never, never>;
+export type ScheduleRoutes = {
+  ScheduleEditor: { compoundId: string } & EditorTarget;
+};
 
-export const scheduleScreens: ScreenLoaders<ScheduleRoutes> = {};
+export const scheduleScreens: ScreenLoaders<ScheduleRoutes> = {
+  ScheduleEditor: () => require('./ScheduleEditor.screen').ScheduleEditorScreen,
+};

@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import { FormProvider } from 'react-hook-form';
+
+import { Button } from '@/components/Button';
+import { useDiscardGuard } from '@/components/form/useDiscardGuard';
+import { ListSection } from '@/components/list/ListSection';
+import { Notice } from '@/components/Notice';
+import { useDialogs } from '@/components/overlays/DialogProvider';
+import { useToasts } from '@/components/overlays/ToastProvider';
+import { listStepsAfterEdit, type ScheduleStep } from '@/domain/schedule/carryEdit';
+import { getEditorStart, type EditorTarget } from '@/domain/schedule/editorDefaults';
+import { toScheduleFormValues } from '@/domain/schedule/scheduleForm';
+import { getVersionInForce } from '@/domain/schedule/timeline';
+import { Page } from '@/layouts/Page.layout';
+import { formatShortDate } from '@/lib/formatDate';
+import { formatList } from '@/lib/formatText';
+import type { CompoundDetail } from '@/services/compoundOverview.service';
+import { getErrorMessage } from '@/store/errors';
+import { useFormatter } from '@/store/hooks';
+import { useSaveScheduleMutation } from '@/store/schedule.api';
+
+import { useScheduleForm } from '../hooks/useScheduleForm';
+import { useScheduleText } from '../hooks/useScheduleText';
+import { EffectiveDateSection } from './EffectiveDateSection';
+import { PatternSection } from './PatternSection';
+import { PlannedStepRow } from './PlannedStepRow';
+import { PreviewCard } from './PreviewCard';
+import { SlotSection } from './SlotSection';
+import { TypePicker } from './TypePicker';
+
+export function ScheduleForm({ detail, target }: { detail: CompoundDetail; target: EditorTarget }) {
+  const { compound, timeline, today, lastTakenLog } = detail;
+  const navigation = useNavigation();
+  const { confirm } = useDialogs();
+  const { showToast } = useToasts();
+  const { describeStep } = useScheduleText();
+  const [saveSchedule, { error, isLoading }] = useSaveScheduleMutation();
+
+  const start = getEditorStart(timeline, target, { today, doseMicros: compound.defaultDoseMicros });
+  const dose = useFormatter().formatAmountInput(start.definition.doseMicros);
+  const { form, values, output } = useScheduleForm(
+    toScheduleFormValues(start.definition, { dose, effectiveDate: start.effectiveDate }),
+  );
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+
+  const isFirstSchedule = timeline.length === 0;
+  const effectiveDate = values.effectiveDate ?? today;
+  const edit = output && { effectiveDate, definition: output.definition };
+  const listLaterSteps = (step: ScheduleStep) =>
+    listStepsAfterEdit(timeline, step).filter((later) => later.effectiveDate !== target.stepDate);
+  const laterSteps = edit ? listLaterSteps(edit) : [];
+
+  function confirmLaterSteps(step: ScheduleStep) {
+    const steps = listLaterSteps(step);
+    const previousDoseMicros = getVersionInForce(timeline, step.effectiveDate)?.doseMicros;
+    if (steps.length === 0 || previousDoseMicros === step.definition.doseMicros) return true;
+    return confirm({
+      title: 'Keep the planned steps?',
+      message: `After this change come ${formatList(steps.map((later) => describeStep(later, compound.unit)))}.`,
+      confirmLabel: 'Save and keep them',
+      cancelLabel: 'Keep editing',
+    });
+  }
+
+  const submitForm = form.handleSubmit(async (input) => {
+    if (!(await confirmLaterSteps({ ...input, effectiveDate }))) return;
+    const { data: version } = await saveSchedule({
+      ...input,
+      compoundId: compound.id,
+      replacedStepDate: target.stepDate,
+    });
+    if (!version) return;
+    if (effectiveDate === today) showToast({ message: 'Schedule saved' });
+    else if (version.effectiveDate === effectiveDate) {
+      showToast({ message: `Step planned for ${formatShortDate(effectiveDate, today)}` });
+    } else showToast({ message: 'No step was planned, since nothing changes', tone: 'warning' });
+    allowLeaving();
+    navigation.goBack();
+  });
+
+  const isStep = target.isNewStep || target.stepDate !== undefined;
+  const hasFieldErrors = form.formState.isSubmitted && !output;
+  return (
+    <FormProvider {...form}>
+      <Page
+        title={isStep ? 'Planned step' : 'Schedule'}
+        subtitle={compound.name}
+        footer={
+          <>
+            {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+            {hasFieldErrors && <Notice tone="danger" message="Check the fields marked in red." />}
+            <Button
+              label={isStep ? 'Save step' : 'Save schedule'}
+              isLoading={isLoading}
+              onPress={submitForm}
+            />
+          </>
+        }
+      >
+        {isStep && <EffectiveDateSection />}
+        <TypePicker saved={isFirstSchedule ? null : start.definition} />
+        <PatternSection unit={compound.unit} />
+        <SlotSection />
+        {!isStep && !isFirstSchedule && <EffectiveDateSection />}
+        {edit && <PreviewCard edit={edit} laterSteps={laterSteps} lastTakenLog={lastTakenLog} />}
+        {laterSteps.length > 0 && (
+          <ListSection
+            title="Planned steps"
+            footer="New days and times carry into these steps. A step with its own dose keeps it."
+          >
+            {laterSteps.map((step) => (
+              <PlannedStepRow key={step.effectiveDate} compound={compound} step={step} />
+            ))}
+          </ListSection>
+        )}
+        {isFirstSchedule && (
+          <Button
+            label="No schedule, I take it as needed"
+            variant="text"
+            onPress={navigation.goBack}
+          />
+        )}
+      </Page>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,39 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useMemo } from 'react';
+import { useForm, useFormContext, useWatch } from 'react-hook-form';
+
+import {
+  createScheduleFormSchema,
+  type ScheduleFormOutput,
+  type ScheduleFormValues,
+} from '@/domain/schedule/scheduleForm';
+import { useLocaleSettings } from '@/store/hooks';
+
+export function useScheduleForm(defaultValues: ScheduleFormValues) {
+  const { decimalSeparator } = useLocaleSettings();
+  const schema = useMemo(() => createScheduleFormSchema(decimalSeparator), [decimalSeparator]);
+  const form = useForm<ScheduleFormValues, unknown, ScheduleFormOutput>({
+    defaultValues,
+    resolver: standardSchemaResolver(schema),
+    mode: 'onTouched',
+  });
+  // `useWatch` types every field as optional, although each has a default.
+  const values = useWatch({ control: form.control }) as ScheduleFormValues;
+  return { form, values, output: schema.safeParse(values).data };
+}
+
+/** For the sections of the schedule editor. */
+export function useScheduleFields() {
+  const { control, formState, setValue, trigger } = useFormContext<ScheduleFormValues>();
+  return {
+    values: useWatch({ control }) as ScheduleFormValues,
+    errors: formState.errors,
+    /** Validates the whole form, since one field decides which others are required. */
+    changeValues(changes: Partial<ScheduleFormValues>) {
+      for (const [name, value] of Object.entries(changes)) {
+        setValue(name as keyof ScheduleFormValues, value, { shouldDirty: true });
+      }
+      void trigger();
+    },
+  };
+}
