@@ -1,5 +1,7 @@
 import type { ScreenLoaders } from '@/navigation/screenLoaders';
 
-export type ReminderRoutes = Record<never, never>;
+export type ReminderRoutes = { ReminderSettings: undefined };
 
-export const reminderScreens: ScreenLoaders<ReminderRoutes> = {};
+export const reminderScreens: ScreenLoaders<ReminderRoutes> = {
+  ReminderSettings: () => require('./ReminderSettings.screen').ReminderSettingsScreen,
+};
