@@ -4,8 +4,10 @@ import {
   getDisplayValues,
   type DisplayUnits,
 } from '@/domain/biometrics/biometricUnits';
+import { countDaysBetween, type LocalDate } from '@/domain/time/localDate';
 
 import type { Formatter } from './createFormatter';
+import { formatRelativeDate, formatShortDate } from './formatDate';
 
 export const BIOMETRIC_LABELS: Record<BiometricType, string> = {
   weight: 'Weight',
@@ -60,4 +62,10 @@ export function formatBiometric(
   }
   const unit = getDisplayUnit(biometric.type, units);
   return `${formatBiometricValues(getDisplayValues(biometric, units), unit, formatter)} ${unit}`;
+}
+
+/** "today", "yesterday" or "11 Jan", for use inside a sentence. */
+export function formatRecentDate(date: LocalDate, today: LocalDate): string {
+  const isRecent = Math.abs(countDaysBetween(date, today)) <= 1;
+  return isRecent ? formatRelativeDate(date, today).toLowerCase() : formatShortDate(date, today);
 }

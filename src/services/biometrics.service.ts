@@ -2,6 +2,7 @@ import {
   hasBiometricAt,
   selectBiometric,
   selectBiometricsByDate,
+  selectFirstBiometricDate,
   selectLatestBiometrics,
 } from '@/db/queries/biometrics.queries';
 import { deleteRecord, insertRecord, updateRecord } from '@/db/records';
@@ -77,13 +78,25 @@ export function listLatestBiometrics(
 
 export interface BiometricSummary {
   type: BiometricType;
-  /** Newest first; empty when the type has no entry. */
+  latestEntry: Biometric;
+  /** Newest first. */
   recentEntries: Biometric[];
+  /** From the first entry to the latest. */
+  dateRange: DateRange;
 }
 
+/** One summary for each type that has an entry. */
 export function getBiometricOverview({ db }: ServiceContext): BiometricSummary[] {
-  return BIOMETRIC_TYPES.map((type) => ({
-    type,
-    recentEntries: selectLatestBiometrics(db, type, SPARKLINE_ENTRY_COUNT),
-  }));
+  return BIOMETRIC_TYPES.flatMap((type) => {
+    const recentEntries = selectLatestBiometrics(db, type, SPARKLINE_ENTRY_COUNT);
+    const [latestEntry] = recentEntries;
+    const startDate = selectFirstBiometricDate(db, type);
+    if (!latestEntry || !startDate) return [];
+    return {
+      type,
+      latestEntry,
+      recentEntries,
+      dateRange: { startDate, endDate: latestEntry.localDate },
+    };
+  });
 }

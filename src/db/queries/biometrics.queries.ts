@@ -55,6 +55,16 @@ export function selectBiometricsByDate(
     .map(toBiometric);
 }
 
+export function selectFirstBiometricDate(db: Database, type: BiometricType): LocalDate | undefined {
+  return db
+    .select({ localDate: biometrics.localDate })
+    .from(biometrics)
+    .where(eq(biometrics.type, type))
+    .orderBy(biometrics.recordedAt)
+    .limit(1)
+    .get()?.localDate;
+}
+
 export function hasBiometricAt(db: Database, type: BiometricType, recordedAt: IsoInstant): boolean {
   const condition = and(eq(biometrics.type, type), eq(biometrics.recordedAt, recordedAt));
   return db.select({ id: biometrics.id }).from(biometrics).where(condition).get() !== undefined;

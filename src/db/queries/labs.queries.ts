@@ -13,6 +13,7 @@ const resultColumns = {
   date: labReports.date,
   collectedAt: labReports.collectedAt,
   labName: labReports.labName,
+  decimalSeparator: labReports.decimalSeparator,
 };
 
 /** Throws `recordNotFound` for an unknown id. */

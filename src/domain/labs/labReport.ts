@@ -62,5 +62,6 @@ export interface LabMarkerAlias {
   displayName: string;
 }
 
-/** A result with the fields of its report that place it in time. */
-export type LabResult = LabMarker & Pick<LabReport, 'date' | 'collectedAt' | 'labName'>;
+/** A result with the fields of its report that are needed to show it. */
+export type LabResult = LabMarker &
+  Pick<LabReport, 'date' | 'collectedAt' | 'labName' | 'decimalSeparator'>;

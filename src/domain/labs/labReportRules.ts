@@ -57,10 +57,10 @@ function findRowErrors(row: LabRowValues): Partial<Record<keyof LabRowValues, st
       0;
   return {
     ...(!row.name && { name: 'Enter the marker’s name.' }),
-    ...(!row.valueText && { valueText: 'Enter the result, or remove this row.' }),
+    ...(!row.valueText && { valueText: 'Enter a result.' }),
     ...(isMalformedValue && { valueText: 'Check this number.' }),
     ...(isMalformedRange && {
-      rangeText: 'Write the range as 10-40, <200 or >59, or leave it empty.',
+      rangeText: 'Write it like 10-40 or <200.',
     }),
   };
 }
@@ -125,3 +125,7 @@ export function createLabReportFormSchema(today: LocalDate, localeSeparator: Dec
 
 export type LabReportFormValues = z.input<ReturnType<typeof createLabReportFormSchema>>;
 export type LabReportInput = z.output<ReturnType<typeof createLabReportFormSchema>>;
+
+export const markerNameFormSchema = z.object({
+  displayName: createTextField(MAX_NAME_LENGTH).min(1, 'Enter a name.'),
+});

@@ -51,3 +51,8 @@ export function createMarkerResolver(aliases: readonly LabMarkerAlias[]) {
     return { key: getMarkerKey(displayName), displayName };
   };
 }
+
+/** For search and suggestions only; results are never joined this way. */
+export function includesMarkerName(name: string, searchText: string): boolean {
+  return normalizeMarkerName(name).includes(normalizeMarkerName(searchText));
+}

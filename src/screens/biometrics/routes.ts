@@ -1,5 +1,10 @@
+import type { BiometricType } from '@/domain/biometrics/biometric';
 import type { ScreenLoaders } from '@/navigation/screenLoaders';
 
-export type BiometricRoutes = Record<never, never>;
+export type BiometricRoutes = {
+  BiometricDetail: { type: BiometricType };
+};
 
-export const biometricScreens: ScreenLoaders<BiometricRoutes> = {};
+export const biometricScreens: ScreenLoaders<BiometricRoutes> = {
+  BiometricDetail: () => require('./BiometricDetail.screen').BiometricDetailScreen,
+};

@@ -1,5 +1,17 @@
 import type { ScreenLoaders } from '@/navigation/screenLoaders';
 
-export type LabRoutes = Record<never, never>;
+export type LabRoutes = {
+  Labs: undefined;
+  LabReport: { reportId: string };
+  /** Without params, manual entry of a new report. */
+  LabReportEditor: { reportId: string } | undefined;
+  /** `printedName` is the name of any of the marker's results. */
+  LabMarker: { printedName: string };
+};
 
-export const labScreens: ScreenLoaders<LabRoutes> = {};
+export const labScreens: ScreenLoaders<LabRoutes> = {
+  Labs: () => require('./Labs.screen').LabsScreen,
+  LabReport: () => require('./LabReport.screen').LabReportScreen,
+  LabReportEditor: () => require('./LabReportEditor.screen').LabReportEditorScreen,
+  LabMarker: () => require('./LabMarker.screen').LabMarkerScreen,
+};
