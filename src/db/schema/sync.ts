@@ -1,5 +1,6 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { RecordTableName } from '@/domain/backup/recordFormat';
 import type { RecordChange } from '@/domain/sync/recordChange';
 import type { SyncProblem } from '@/domain/sync/syncStatus';
 
@@ -22,7 +23,7 @@ export const syncState = sqliteTable('sync_state', {
 /** Local changes that are not yet sent. Filled by triggers that exist only while sync is on. */
 export const syncOutbox = sqliteTable('sync_outbox', {
   position: integer('position').primaryKey({ autoIncrement: true }),
-  tableName: text('table_name').notNull(),
+  tableName: text('table_name').$type<RecordTableName>().notNull(),
   recordId: text('record_id').notNull(),
 });
 
@@ -30,7 +31,7 @@ export const syncOutbox = sqliteTable('sync_outbox', {
 export const syncAuthors = sqliteTable(
   'sync_authors',
   {
-    tableName: text('table_name').notNull(),
+    tableName: text('table_name').$type<RecordTableName>().notNull(),
     recordId: text('record_id').notNull(),
     updatedAt: integer('updated_at').notNull(),
     deviceId: text('device_id').notNull(),
@@ -42,10 +43,10 @@ export const syncAuthors = sqliteTable(
 export const syncPendingChanges = sqliteTable(
   'sync_pending_changes',
   {
-    tableName: text('table_name').notNull(),
+    tableName: text('table_name').$type<RecordTableName>().notNull(),
     recordId: text('record_id').notNull(),
     /** The missing parent. A compound that waits for a decision names itself. */
-    awaitedTableName: text('awaited_table_name').notNull(),
+    awaitedTableName: text('awaited_table_name').$type<RecordTableName>().notNull(),
     awaitedRecordId: text('awaited_record_id').notNull(),
     waitingSince: text('waiting_since').notNull(),
     change: text('change', { mode: 'json' }).$type<RecordChange>().notNull(),

@@ -1,3 +1,5 @@
+import type { RecordTableName } from '../backup/recordFormat';
+
 /** A row of a record table, keyed by the schema's property names. */
 export interface StoredRecord extends Record<string, unknown> {
   id: string;
@@ -11,7 +13,7 @@ export interface RecordVersion {
 }
 
 export interface RecordChange extends RecordVersion {
-  tableName: string;
+  tableName: RecordTableName;
   recordId: string;
   /** Null for a deletion. */
   record: StoredRecord | null;

@@ -8,7 +8,7 @@ export type SyncProblem =
 export interface SyncProgress {
   phase: 'receiving' | 'sending';
   completedFileCount: number;
-  /** Null while sending, because files are cut as the records are read. */
+  /** Null before the directory is listed, and while sending. */
   totalFileCount: number | null;
 }
 
@@ -29,8 +29,7 @@ export interface MergeOffer {
 
 export interface SyncStatus {
   directoryName: string;
-  lastSyncAt: IsoInstant | null;
-  /** Milliseconds since `lastSyncAt`. */
+  /** Null until the first sync has finished. */
   lastSyncAgeMs: number | null;
   /** True when the paid plan has lapsed. */
   isPaused: boolean;

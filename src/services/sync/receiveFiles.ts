@@ -1,0 +1,102 @@
+import { selectAttachmentNames } from '@/db/queries/record.queries';
+import { deleteKnownFile, insertKnownFile, selectKnownFiles } from '@/db/queries/syncState.queries';
+import { runInTransaction } from '@/db/runInTransaction';
+import type { SyncFileHeader } from '@/domain/sync/syncFile';
+
+import { applyChanges } from './applyChanges';
+import { deleteUnreferencedFiles, storeAttachment } from './attachments';
+import { decodeChanges } from './changeLines';
+import { retryPendingChanges } from './pendingChanges';
+import {
+  deleteSyncFile,
+  markSnapshotStale,
+  readSyncFile,
+  updateSession,
+  type SyncSession,
+} from './syncSession';
+
+/** A file that has disappeared deletes nothing here; it can only call for a new snapshot. */
+function forgetMissingFiles(session: SyncSession, fileKeys: ReadonlySet<string>): Set<string> {
+  const { db } = session.context;
+  const knownFiles = selectKnownFiles(db);
+  const missingFiles = knownFiles.filter(({ fileKey }) => !fileKeys.has(fileKey));
+  const { deviceId, snapshotStaleSince } = session.state;
+  // Another device's file names begin with its id, so an unread file shows that it is still there.
+  const hasDeviceLeft = (id: string) =>
+    !knownFiles.some((file) => file.deviceId === id && fileKeys.has(file.fileKey)) &&
+    ![...fileKeys].some((fileKey) => fileKey.includes(id));
+  const isCopyIncomplete = missingFiles.some(
+    (file) =>
+      file.deviceId === deviceId ||
+      (file.deviceId !== null && snapshotStaleSince !== null && hasDeviceLeft(file.deviceId)),
+  );
+  if (isCopyIncomplete) updateSession(session, { needsSnapshot: true });
+  for (const { fileKey } of missingFiles) deleteKnownFile(db, fileKey);
+  return new Set(knownFiles.map(({ fileKey }) => fileKey));
+}
+
+export function issueDeviceId(session: SyncSession): void {
+  const deviceId = session.context.createId();
+  updateSession(session, { deviceId, nextSequence: 1, needsSnapshot: true });
+}
+
+function applyChangeFile(
+  session: SyncSession,
+  fileKey: string,
+  header: SyncFileHeader,
+  payload: Uint8Array,
+): void {
+  const { context } = session;
+  const { changes, isComplete } = decodeChanges(payload);
+  const hasReports = changes.some(({ tableName }) => tableName === 'lab_reports');
+  const previousNames = hasReports ? selectAttachmentNames(context.db) : undefined;
+  runInTransaction(context.db, () => {
+    if (applyChanges(context, session.state.deviceId, changes)) {
+      session.hasChangedRecords = true;
+      markSnapshotStale(session);
+    }
+    if (isComplete) insertKnownFile(context.db, { fileKey, ...header });
+  });
+  if (previousNames) deleteUnreferencedFiles(context, previousNames);
+  if (!isComplete) session.unreadableFileCount += 1;
+}
+
+async function receiveFile(session: SyncSession, fileKey: string): Promise<void> {
+  const { context, handle, state } = session;
+  const file = await readSyncFile(context, handle, fileKey);
+  if (file.status === 'valid') {
+    const { header, payload } = file;
+    if (header.deviceId === state.deviceId && header.sequence >= state.nextSequence) {
+      issueDeviceId(session);
+    }
+    if (header.attachmentName === null) return applyChangeFile(session, fileKey, header, payload);
+    await storeAttachment(session, header.attachmentName, payload);
+    insertKnownFile(context.db, { fileKey, ...header });
+  } else if (file.status === 'unrelated') {
+    insertKnownFile(context.db, { fileKey, kind: 'unrelated' });
+  } else if (file.status === 'newer') {
+    session.newerFileCount += 1;
+  } else if (file.status === 'corrupt' && fileKey.includes(state.deviceId)) {
+    // The remains of an interrupted write by this device.
+    updateSession(session, { needsSnapshot: true });
+    await deleteSyncFile(context, handle, fileKey);
+  } else {
+    session.unreadableFileCount += 1;
+  }
+}
+
+/** Reads every file that is not yet known. A file that cannot be read is tried again next time. */
+export async function receiveFiles(session: SyncSession, fileKeys: string[]): Promise<void> {
+  const { context } = session;
+  const knownKeys = forgetMissingFiles(session, new Set(fileKeys));
+  const newKeys = fileKeys.filter((fileKey) => !knownKeys.has(fileKey)).sort();
+  for (const [index, fileKey] of newKeys.entries()) {
+    session.reportProgress({
+      phase: 'receiving',
+      completedFileCount: index,
+      totalFileCount: newKeys.length,
+    });
+    await receiveFile(session, fileKey);
+  }
+  if (retryPendingChanges(context, session.state.deviceId)) session.hasChangedRecords = true;
+}
