@@ -1,6 +1,7 @@
-import type { Compound } from '@/domain/compound/compound';
+import { selectCompounds } from '@/db/queries/compound.queries';
 import type { ServiceContext } from '@/services/context';
 
+import type { SampleProfile } from './addSampleProtocols';
 import { insertVialHistory, type VialHistoryOptions } from './insertVialHistory';
 
 const VIALS_BY_COMPOUND_NAME: Record<string, VialHistoryOptions> = {
@@ -22,8 +23,10 @@ const VIALS_BY_COMPOUND_NAME: Record<string, VialHistoryOptions> = {
 };
 
 /** Stocks the compounds of `addSampleProtocols`: one is low, one ample, and one expires soon. */
-export function addSampleVials(context: ServiceContext, compounds: readonly Compound[]): void {
-  for (const compound of compounds) {
+export function addSampleVials(context: ServiceContext, profile: SampleProfile): void {
+  // The weekly user is on the free tier, which has no inventory.
+  if (profile === 'weekly') return;
+  for (const compound of selectCompounds(context.db)) {
     const options = VIALS_BY_COMPOUND_NAME[compound.name];
     if (options) insertVialHistory(context, compound, options);
   }

@@ -1,5 +1,6 @@
 import { selectCompound, selectCompounds } from '@/db/queries/compound.queries';
 import { selectDoseLog } from '@/db/queries/doseLog.queries';
+import { selectVersionsByCompound } from '@/db/queries/schedule.queries';
 import { selectCompoundVials, selectVials } from '@/db/queries/vial.queries';
 import type { Compound } from '@/domain/compound/compound';
 import type { DoseLog } from '@/domain/dose/doseLog';
@@ -12,7 +13,6 @@ import type { Vial } from '@/domain/stock/vial';
 import { sortByDrawOrder } from '@/domain/stock/vialOrder';
 import { addDays, toLocalDate, type LocalDate } from '@/domain/time/localDate';
 import type { IsoInstant } from '@/domain/time/wallClock';
-import { selectVersionsByCompound } from '@/db/queries/schedule.queries';
 
 import { listLockPeriods } from './compoundLock.service';
 import type { ServiceContext } from './context';
@@ -21,7 +21,7 @@ import { listScheduledDoses } from './scheduledDose.service';
 
 /** What the dose sheet was opened for. */
 export type DoseTarget =
-  | ({ type: 'expected'; compoundId: string } & DoseSlot)
+  | ({ type: 'expected'; compoundId: string; status?: DoseLog['status'] } & DoseSlot)
   | { type: 'log'; logId: string }
   | { type: 'manual'; compoundId?: string; date?: LocalDate };
 
@@ -39,8 +39,6 @@ export interface DoseEntry {
   dose: ScheduledDose | null;
   /** The log to edit. */
   log: DoseLog | null;
-  /** The id of the log that this entry creates, so that saving twice logs once. */
-  newLogId: string;
 }
 
 function listVialOptions({ db }: ServiceContext, compoundId: string, log: DoseLog | null): Vial[] {
@@ -70,10 +68,9 @@ function listManualOptions(context: ServiceContext, date: LocalDate): DoseOption
 
 /** An expected dose that already has a log opens that log. */
 export function getDoseEntry(context: ServiceContext, target: DoseTarget): DoseEntry {
-  const newLogId = context.createId();
   if (target.type === 'manual') {
     const date = target.date ?? toLocalDate(context.clock.getNow());
-    return { options: listManualOptions(context, date), dose: null, log: null, newLogId };
+    return { options: listManualOptions(context, date), dose: null, log: null };
   }
   const buildEntry = (
     { compoundId, amountMicros }: Pick<DoseLog, 'compoundId' | 'amountMicros'>,
@@ -82,7 +79,7 @@ export function getDoseEntry(context: ServiceContext, target: DoseTarget): DoseE
   ) => {
     const compound = selectCompound(context.db, compoundId);
     const vials = listVialOptions(context, compoundId, log);
-    return { options: [{ compound, amountMicros, vials }], dose, log, newLogId };
+    return { options: [{ compound, amountMicros, vials }], dose, log };
   };
   if (target.type === 'log') {
     const log = selectDoseLog(context.db, target.logId);

@@ -75,6 +75,8 @@ export function listPastVials(
   return { vials: pastVials.slice(0, limit), hasMore: pastVials.length > limit };
 }
 
+export type VialDetail = ReturnType<typeof getVialDetail>;
+
 /** Movements are newest first. */
 export function getVialDetail({ db }: ServiceContext, vialId: string) {
   const vial = selectVial(db, vialId);

@@ -1,4 +1,15 @@
-import { deleteDoseLog, logDose, restoreDoseLog, updateDoseLog } from '@/services/dose.service';
+import { getCountFromDoseOffer } from '@/services/countFromDose.service';
+import {
+  deleteDoseLog,
+  logDose,
+  restoreDoseLog,
+  updateDoseLog,
+  type DoseChanges,
+  type LogDoseInput,
+  type LogDoseResult,
+  type SavedDose,
+} from '@/services/dose.service';
+import { getDoseEntry, getNearbyDose } from '@/services/doseEntry.service';
 
 import { api, callService } from './api';
 
@@ -6,8 +17,18 @@ const DOSE_TAGS = ['DoseLog', 'Vial'] as const;
 
 export const doseApi = api.injectEndpoints({
   endpoints: (build) => ({
-    logDose: build.mutation({ queryFn: callService(logDose), invalidatesTags: DOSE_TAGS }),
-    updateDoseLog: build.mutation({
+    // These three are read once, at the moment of a tap, and so are not cached.
+    getDoseEntry: build.query({ queryFn: callService(getDoseEntry), keepUnusedDataFor: 0 }),
+    getNearbyDose: build.query({ queryFn: callService(getNearbyDose), keepUnusedDataFor: 0 }),
+    getCountFromDoseOffer: build.query({
+      queryFn: callService(getCountFromDoseOffer),
+      keepUnusedDataFor: 0,
+    }),
+    logDose: build.mutation<LogDoseResult, LogDoseInput>({
+      queryFn: callService(logDose),
+      invalidatesTags: DOSE_TAGS,
+    }),
+    updateDoseLog: build.mutation<SavedDose, DoseChanges & { id: string }>({
       queryFn: callService(updateDoseLog),
       invalidatesTags: DOSE_TAGS,
     }),
@@ -23,6 +44,10 @@ export const doseApi = api.injectEndpoints({
 });
 
 export const {
+  useGetDoseEntryQuery,
+  useLazyGetDoseEntryQuery,
+  useLazyGetNearbyDoseQuery,
+  useLazyGetCountFromDoseOfferQuery,
   useLogDoseMutation,
   useUpdateDoseLogMutation,
   useDeleteDoseLogMutation,

@@ -1,5 +1,7 @@
 import type { ScreenLoaders } from '@/navigation/screenLoaders';
 
-export type DoseRoutes = Record<never, never>;
+export type DoseRoutes = { SiteRotation: undefined };
 
-export const doseScreens: ScreenLoaders<DoseRoutes> = {};
+export const doseScreens: ScreenLoaders<DoseRoutes> = {
+  SiteRotation: () => require('./SiteRotation.screen').SiteRotationScreen,
+};

@@ -1,5 +1,13 @@
 import type { ScreenLoaders } from '@/navigation/screenLoaders';
 
-export type InventoryRoutes = Record<never, never>;
+export type InventoryRoutes = {
+  Inventory: undefined;
+  CompoundStock: { compoundId: string };
+  VialDetail: { vialId: string };
+};
 
-export const inventoryScreens: ScreenLoaders<InventoryRoutes> = {};
+export const inventoryScreens: ScreenLoaders<InventoryRoutes> = {
+  Inventory: () => require('./Inventory.screen').InventoryScreen,
+  CompoundStock: () => require('./CompoundStock.screen').CompoundStockScreen,
+  VialDetail: () => require('./VialDetail.screen').VialDetailScreen,
+};

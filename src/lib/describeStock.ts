@@ -1,0 +1,64 @@
+import type { DoseUnit } from '@/domain/compound/compound';
+import type { StockNotice } from '@/domain/stock/planDeductions';
+import type { StockSummary } from '@/domain/stock/stockSummary';
+import { isExpired, isInStock, type Vial, type VialState } from '@/domain/stock/vial';
+import type { LocalDate } from '@/domain/time/localDate';
+
+import type { Formatter } from './createFormatter';
+import { formatMediumDate, formatShortDate } from './formatDate';
+import { joinDetails } from './formatText';
+
+export const VIAL_STATE_LABELS: Record<VialState, string> = {
+  active: 'In use',
+  standby: 'Opened',
+  unopened: 'Unopened',
+  empty: 'Empty',
+  discarded: 'Discarded',
+};
+
+/** "Expires 15 Feb", "Expired 2 Jan" */
+export function describeExpiry(vial: Vial, today: LocalDate): string | null {
+  if (vial.expiryDate === null) return null;
+  const verb = isExpired(vial, today) ? 'Expired' : 'Expires';
+  return `${verb} ${formatShortDate(vial.expiryDate, today)}`;
+}
+
+/** "Opened 21 Dec · Expires 15 Feb" */
+export function describeVialDates(vial: Vial, today: LocalDate): string {
+  const opening = vial.firstUsedDate
+    ? `Opened ${formatShortDate(vial.firstUsedDate, today)}`
+    : 'Not opened';
+  return joinDetails(opening, isInStock(vial) && describeExpiry(vial, today));
+}
+
+/** The run-out date, as a sentence. */
+export function describeForecast({ forecast, remainingMicros }: StockSummary, today: LocalDate) {
+  if (remainingMicros === 0) return 'Nothing usable is left. Add a vial when you have one.';
+  switch (forecast.type) {
+    case 'unscheduled':
+      return 'No doses are scheduled, so there is no run-out date.';
+    case 'coversSchedule':
+      return 'Enough for every dose to the end of your schedule.';
+    case 'beyondHorizon':
+      return 'Enough for more than two years of your schedule.';
+    case 'runsOut':
+      return forecast.lastDoseDate
+        ? `Last full dose on ${formatMediumDate(forecast.lastDoseDate, today)}.`
+        : `Not enough for your next dose, on ${formatMediumDate(forecast.shortfallDate, today)}.`;
+  }
+}
+
+export function describeStockNotice(notice: StockNotice, unit: DoseUnit, formatter: Formatter) {
+  switch (notice.type) {
+    case 'shortfall':
+      return `Your stock was ${formatter.formatAmount(notice.shortfallMicros, unit)} short. Check Inventory.`;
+    case 'beforeOpening':
+      return 'This was before your vial was opened, so stock is unchanged.';
+    case 'vialExpired':
+      return 'It came from a vial that is past its expiry date.';
+    case 'vialFinished':
+      return 'That finished the vial.';
+    case 'vialOpened':
+      return 'A new vial is now in use.';
+  }
+}

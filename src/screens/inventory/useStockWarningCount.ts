@@ -1,0 +1,7 @@
+import { useListStockSummariesQuery } from '@/store/inventory.api';
+
+/** The number of compounds whose stock is low or has a vial near its expiry date. */
+export function useStockWarningCount(): number {
+  const { data: summaries = [] } = useListStockSummariesQuery();
+  return summaries.filter(({ isLow, expiryWarningVial }) => isLow || expiryWarningVial).length;
+}
