@@ -50,14 +50,12 @@ export function TimeChart<Point extends ChartPoint>({
     return positions[distances.lastIndexOf(Math.min(...distances))]?.point ?? null;
   }
   const dragGesture = Gesture.Pan()
-    .withTestId('chart-drag')
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onUpdate(({ x }) => onSelectPoint(findNearestPoint(x)))
     .onEnd(() => onSelectPoint(null));
   const tapGesture = Gesture.Tap()
-    .withTestId('chart-tap')
     .runOnJS(true)
     .maxDistance(DRAG_THRESHOLD)
     .onStart(({ x }) => {

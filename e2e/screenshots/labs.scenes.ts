@@ -1,0 +1,76 @@
+import type { Page } from 'playwright-core';
+
+import { navigateTo, pressButton } from '../support/openApp';
+import type { Scene } from '../support/scene';
+
+const openLabs = (page: Page) => navigateTo(page, 'Labs');
+const openMarker = (printedName: string) => (page: Page) =>
+  navigateTo(page, 'LabMarker', { printedName });
+
+async function openReports(page: Page) {
+  await openLabs(page);
+  await page.getByRole('radio', { name: 'Reports' }).click();
+}
+
+async function fillRow(page: Page, rowNumber: number, cells: string[]) {
+  if (rowNumber > 1) await pressButton(page, 'Add result');
+  for (const [index, label] of ['Marker', 'Result', 'Unit', 'Range'].entries()) {
+    await page.getByLabel(`${label}, row ${rowNumber}`).fill(cells[index] ?? '');
+  }
+}
+
+export default [
+  { name: 'labs-markers', data: 'stack', isMain: true, prepare: openLabs },
+  { name: 'labs-empty', isPaid: true, prepare: openLabs },
+  { name: 'labs-locked', prepare: openLabs },
+  { name: 'labs-reports', data: 'stack', prepare: openReports },
+  {
+    name: 'labs-report',
+    data: 'stack',
+    isMain: true,
+    async prepare(page) {
+      await openReports(page);
+      await pressButton(page, /^3 January 2027/);
+    },
+  },
+  {
+    name: 'labs-marker',
+    data: 'stack',
+    isMain: true,
+    height: 1300,
+    prepare: openMarker('TESTOSTERONE, TOTAL, MS'),
+  },
+  { name: 'labs-marker-limit', data: 'stack', prepare: openMarker('ESTRADIOL') },
+  { name: 'labs-marker-two-units', data: 'stack', prepare: openMarker('Vitamin D') },
+  { name: 'labs-marker-text', data: 'stack', prepare: openMarker('Protein, urine') },
+  {
+    name: 'labs-marker-name',
+    data: 'stack',
+    async prepare(page) {
+      await openMarker('HEMATOCRIT')(page);
+      await pressButton(page, 'Rename or merge');
+    },
+  },
+  {
+    name: 'labs-editor',
+    isPaid: true,
+    isMain: true,
+    async prepare(page) {
+      await navigateTo(page, 'LabReportEditor');
+      await fillRow(page, 1, ['Hematocrit', '51.8', '%', '38.5-50.0']);
+      await fillRow(page, 2, ['Testo']);
+    },
+  },
+  {
+    name: 'labs-editor-questions',
+    isPaid: true,
+    height: 1200,
+    async prepare(page) {
+      await navigateTo(page, 'LabReportEditor');
+      await fillRow(page, 1, ['Estradiol', '48', 'pg/mL', 'Follicular 19-144; Luteal 56-214']);
+      await fillRow(page, 2, ['Leukocytes', '5,700', '/µL', '4,000 - 11,000']);
+      await fillRow(page, 3, ['', '5..3', '', '50-10']);
+      await pressButton(page, 'Save report');
+    },
+  },
+] satisfies Scene[];
