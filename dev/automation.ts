@@ -26,13 +26,12 @@ export function createAutomation({ store, adapters }: DevEnvironment) {
       updatePreferences(store.context, { hasCompletedOnboarding: true, disclaimerAcknowledgedAt });
       refreshQueries();
     },
-    async grantPaidTier() {
-      await adapters.billing.purchase('yearly');
-      grantPaidTier(store.context);
+    grantPaidTier() {
+      grantPaidTier(store.context, 'yearly');
       refreshQueries();
     },
-    async loadSample(profile: SampleProfile) {
-      if (profile === 'stack') await this.grantPaidTier();
+    loadSample(profile: SampleProfile) {
+      if (profile === 'stack') this.grantPaidTier();
       loadSampleData(store.context, profile);
       this.completeOnboarding();
     },

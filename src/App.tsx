@@ -1,4 +1,3 @@
-import { PortalHost } from 'heroui-native/portal';
 import { HeroUINativeProviderRaw } from 'heroui-native/provider-raw';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -6,8 +5,6 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
-import { DialogProvider } from '@/components/overlays/DialogProvider';
-import { ToastProvider } from '@/components/overlays/ToastProvider';
 import { ErrorBoundary } from '@/screens/recovery/ErrorBoundary';
 import type { AppStore } from '@/store/createAppStore';
 
@@ -27,13 +24,7 @@ export function App({ store, children }: { store: AppStore; children?: ReactNode
           <KeyboardProvider>
             <HeroUINativeProviderRaw config={HERO_UI_CONFIG}>
               <ErrorBoundary>
-                <ToastProvider>
-                  <DialogProvider>
-                    <AppContent />
-                    {children}
-                  </DialogProvider>
-                  <PortalHost />
-                </ToastProvider>
+                <AppContent>{children}</AppContent>
               </ErrorBoundary>
             </HeroUINativeProviderRaw>
           </KeyboardProvider>

@@ -5,16 +5,20 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useLayoutEffect } from 'react';
+import { PortalHost } from 'heroui-native/portal';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { Uniwind, useUniwind } from 'uniwind';
 
+import { DialogProvider } from '@/components/overlays/DialogProvider';
+import { ToastProvider } from '@/components/overlays/ToastProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { AppLockGate } from '@/screens/appLock/AppLockGate';
 import { DatabaseRecoveryScreen } from '@/screens/recovery/DatabaseRecovery.screen';
 import { useCheckDatabaseQuery } from '@/store/app.api';
 import { usePreferences } from '@/store/hooks';
 
 /** Keeps the splash screen until the fonts and the database are ready. */
-export function AppContent() {
+export function AppContent({ children }: { children?: ReactNode }) {
   const [areFontsLoaded, fontError] = useFonts({
     Inter_400Regular,
     Inter_500Medium,
@@ -33,13 +37,19 @@ export function AppContent() {
 
   if (!isReady) return null;
   return (
-    <>
+    <AppLockGate>
       <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
-      {isDatabaseOpen ? (
-        <RootNavigator />
-      ) : (
-        <DatabaseRecoveryScreen error={databaseError} onRetry={refetch} />
-      )}
-    </>
+      <ToastProvider>
+        <DialogProvider>
+          {databaseError ? (
+            <DatabaseRecoveryScreen error={databaseError} onRetry={refetch} />
+          ) : (
+            <RootNavigator />
+          )}
+          {children}
+        </DialogProvider>
+      </ToastProvider>
+      <PortalHost />
+    </AppLockGate>
   );
 }

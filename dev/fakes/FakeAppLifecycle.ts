@@ -2,11 +2,16 @@ import type { AppLifecycle, AppLifecycleState } from '@/platform/appLifecycle';
 
 export class FakeAppLifecycle implements AppLifecycle {
   reloadCount = 0;
+  hasSystemScreen = false;
   private state: AppLifecycleState = 'active';
   private readonly listeners = new Set<(state: AppLifecycleState) => void>();
 
   getState() {
     return this.state;
+  }
+
+  isSystemScreenOpen() {
+    return this.hasSystemScreen;
   }
 
   setState(state: AppLifecycleState) {

@@ -9,6 +9,7 @@ import { FakeCamera } from './FakeCamera';
 import { FakeClipboard } from './FakeClipboard';
 import { FakeClock } from './FakeClock';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeDeviceLock } from './FakeDeviceLock';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeHaptics } from './FakeHaptics';
@@ -40,6 +41,7 @@ export function createFakeAdapters(databaseDriver: DatabaseDriver, now: Date | s
     createId: () => crypto.randomUUID() as string,
     databaseDriver,
     dateTimePicker: new FakeDateTimePicker(),
+    deviceLock: new FakeDeviceLock(),
     documentPicker: new FakeDocumentPicker(),
     fileStore: new FakeFileStore(),
     haptics: new FakeHaptics(),

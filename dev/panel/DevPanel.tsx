@@ -7,7 +7,9 @@ import { Touchable } from '@/components/Touchable';
 import { PageHeader } from '@/layouts/PageHeader';
 
 import type { DevEnvironment } from '../DevEnvironment';
+import { BillingSection } from './BillingSection';
 import { ClockSection } from './ClockSection';
+import { NotificationsSection } from './NotificationsSection';
 import { SampleDataSection } from './SampleDataSection';
 
 export function DevPanel(environment: DevEnvironment) {
@@ -33,6 +35,8 @@ export function DevPanel(environment: DevEnvironment) {
       <ScrollView contentContainerClassName="gap-4 p-4 pb-12">
         <SampleDataSection {...environment} />
         <ClockSection {...environment} />
+        <NotificationsSection {...environment} />
+        <BillingSection {...environment} />
       </ScrollView>
     </View>
   );

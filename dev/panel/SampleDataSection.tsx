@@ -9,12 +9,12 @@ import type { SampleProfile } from '../sampleData/loadSampleData';
 export function SampleDataSection({ store }: DevEnvironment) {
   const { showToast } = useToasts();
 
-  async function loadSample(profile: SampleProfile) {
+  function loadSample(profile: SampleProfile) {
     if (selectCompounds(store.context.db).length > 0) {
       showToast({ tone: 'warning', message: 'Erase all data first, in Settings → Data.' });
       return;
     }
-    await vialnoteDev.loadSample(profile);
+    vialnoteDev.loadSample(profile);
     showToast({ message: 'Sample data loaded' });
   }
 

@@ -51,16 +51,18 @@ export async function openApp(
   await page.addInitScript('globalThis.__name = (value) => value');
   await page.goto(previewUrl, { timeout: 180_000 });
   await page
-    .waitForFunction(() => globalThis.vialnoteDev?.navigationRef.isReady())
+    .getByRole('heading')
+    .first()
+    .waitFor()
     .catch((cause) => {
       throw new Error(`the app did not start: ${errors.join('\n')}`, { cause });
     });
   await page.evaluate(
-    async (options) => {
+    (options) => {
       vialnoteDev.setNow(options.now);
-      if (options.isPaid) await vialnoteDev.grantPaidTier();
+      if (options.isPaid) vialnoteDev.grantPaidTier();
       if (options.data === 'empty') vialnoteDev.completeOnboarding();
-      else if (options.data !== 'fresh') await vialnoteDev.loadSample(options.data);
+      else if (options.data !== 'fresh') vialnoteDev.loadSample(options.data);
     },
     { data, isPaid, now },
   );

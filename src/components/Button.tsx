@@ -11,9 +11,9 @@ import { useColor } from './useColor';
 const VARIANTS = {
   primary: { heroVariant: 'primary', tone: 'accent-foreground' },
   secondary: { heroVariant: 'tertiary', tone: 'foreground' },
-  text: { heroVariant: 'ghost', tone: 'accent' },
+  text: { heroVariant: 'tertiary', tone: 'accent' },
   danger: { heroVariant: 'danger', tone: 'danger-foreground' },
-  dangerText: { heroVariant: 'ghost', tone: 'danger' },
+  dangerText: { heroVariant: 'tertiary', tone: 'danger' },
 } as const;
 
 export type ButtonVariant = keyof typeof VARIANTS;
@@ -21,6 +21,7 @@ export type ButtonVariant = keyof typeof VARIANTS;
 interface ButtonProps {
   label: string;
   onPress: () => void;
+  onLongPress?: () => void;
   variant?: ButtonVariant;
   size?: 'regular' | 'small';
   icon?: LucideIcon;
@@ -34,6 +35,7 @@ interface ButtonProps {
 export function Button({
   label,
   onPress,
+  onLongPress,
   variant = 'primary',
   size = 'regular',
   icon,
@@ -52,10 +54,12 @@ export function Button({
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
       onPress={() => onPress()}
+      onLongPress={onLongPress && (() => onLongPress())}
       className={twMerge(
         'h-auto rounded-[26px] py-2',
         size === 'small' ? 'min-h-11 px-[18px]' : 'min-h-[52px] px-5',
-        variant === 'secondary' && raisedBackground,
+        heroVariant === 'tertiary' &&
+          (variant === 'secondary' ? raisedBackground : 'bg-transparent'),
         className,
       )}
     >

@@ -13,6 +13,8 @@ const PAGE_PADDING = 16;
 export const PAGE_CONTENT_STYLE = { padding: PAGE_PADDING, paddingTop: 14 };
 
 interface PageProps extends Omit<PageHeaderProps, 'onBack'> {
+  /** Stays between the header and the scrolling content. */
+  pinned?: ReactNode;
   /** Stays at the bottom, and above the keyboard. */
   footer?: ReactNode;
   /** false gives `children` the whole area without padding, for a list that scrolls itself. */
@@ -21,7 +23,7 @@ interface PageProps extends Omit<PageHeaderProps, 'onBack'> {
 }
 
 /** The frame of every screen. A tab has the large header; a pushed screen has a Back button. */
-export function Page({ footer, isScrollable = true, children, ...headerProps }: PageProps) {
+export function Page({ pinned, footer, isScrollable = true, children, ...headerProps }: PageProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -32,6 +34,7 @@ export function Page({ footer, isScrollable = true, children, ...headerProps }: 
   return (
     <View className="flex-1 bg-background">
       <PageHeader {...headerProps} onBack={isTab ? undefined : navigation.goBack} />
+      {pinned}
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight : 0) + 2 * PAGE_PADDING}

@@ -1,8 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 
 import { SheetHost } from '@/components/overlays/SheetHost';
 import { useColor } from '@/components/useColor';
+import { OnboardingScreen } from '@/screens/onboarding/Onboarding.screen';
 import { usePreferences } from '@/store/hooks';
 import { useAppLifecycle } from '@/store/useAppLifecycle';
 
@@ -14,31 +16,28 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 
 export function RootNavigator() {
   const { hasCompletedOnboarding } = usePreferences();
+  const [firstScreen, setFirstScreen] = useState<string>();
   const background = useColor('background');
   useAppLifecycle();
 
+  if (!hasCompletedOnboarding) return <OnboardingScreen onChooseFirstScreen={setFirstScreen} />;
   return (
     <NavigationContainer
       ref={navigationRef}
+      initialState={firstScreen ? { routes: [{ name: 'Tabs' }, { name: firstScreen }] } : undefined}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation: route.name === 'Paywall' ? 'slide_from_bottom' : 'default',
+        })}
         screenLayout={({ children }) => <SheetHost>{children}</SheetHost>}
       >
-        {hasCompletedOnboarding ? (
-          <>
-            <Stack.Screen name="Tabs" component={Tabs} />
-            {Object.entries(stackScreens).map(([name, loadScreen]) => (
-              <Stack.Screen key={name} name={name as keyof RootRoutes} getComponent={loadScreen} />
-            ))}
-          </>
-        ) : (
-          <Stack.Screen
-            name="Onboarding"
-            getComponent={() => require('@/screens/onboarding/Onboarding.screen').OnboardingScreen}
-          />
-        )}
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {Object.entries(stackScreens).map(([name, loadScreen]) => (
+          <Stack.Screen key={name} name={name as keyof RootRoutes} getComponent={loadScreen} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

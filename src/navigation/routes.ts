@@ -19,14 +19,13 @@ import { syncScreens, type SyncRoutes } from '@/screens/sync/routes';
 
 export type TabRoutes = {
   Today: undefined;
-  History: undefined;
+  History: { compoundId?: string } | undefined;
   Biometrics: undefined;
   Advisor: undefined;
   Settings: undefined;
 };
 
 export type RootRoutes = {
-  Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 } & CompoundRoutes &
   ScheduleRoutes &

@@ -7,6 +7,7 @@ import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { DatabaseDriver } from './database';
 import type { DateTimePicker } from './dateTimePicker';
+import type { DeviceLock } from './deviceLock';
 import type { DocumentPicker } from './documentPicker';
 import type { FileStore } from './fileStore';
 import type { Haptics } from './haptics';
@@ -35,6 +36,7 @@ export interface PlatformAdapters {
   createId: () => string;
   databaseDriver: DatabaseDriver;
   dateTimePicker: DateTimePicker;
+  deviceLock: DeviceLock;
   documentPicker: DocumentPicker;
   fileStore: FileStore;
   haptics: Haptics;

@@ -44,7 +44,10 @@ export const api = createApi({
 export function callService<Result, Argument = void>(
   service: (context: ServiceContext, argument: Argument) => Result | Promise<Result>,
 ) {
-  return async (argument: NoInfer<Argument>, { extra }: BaseQueryApi) => {
+  return async (
+    argument: NoInfer<Argument>,
+    { extra }: BaseQueryApi,
+  ): Promise<{ data: Result } | { error: ErrorDescription }> => {
     try {
       // RTK Query rejects undefined as data.
       const data = (await service(extra as ServiceContext, argument)) ?? null;

@@ -11,9 +11,10 @@ import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { createServiceContext, type ServiceContext } from '@/services/context';
 
 import { api } from './api';
+import { appLockSlice } from './appLock.slice';
 import { registerListeners } from './registerListeners';
 
-const rootReducer = combineSlices(api);
+const rootReducer = combineSlices(api, appLockSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 

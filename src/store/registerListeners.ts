@@ -1,6 +1,8 @@
 import { api } from './api';
 import type { StartAppListening } from './createAppStore';
 import { appForegrounded, appLaunched } from './lifecycleActions';
+import { registerBillingListeners } from './registerBillingListeners';
+import { registerReminderListeners } from './reminders.listeners';
 
 /** Registers the work that follows launch, foreground and data changes. */
 export function registerListeners(startListening: StartAppListening): void {
@@ -14,4 +16,6 @@ export function registerListeners(startListening: StartAppListening): void {
       dispatch(api.util.invalidateTags(['Clock', 'Locale']));
     },
   });
+  registerBillingListeners(startListening);
+  registerReminderListeners(startListening);
 }

@@ -40,7 +40,7 @@ export async function renderApp({
   const store = createAppStore(await createTestAdapters(options));
   const context = store.context as TestContext;
   updatePreferences(context, { hasCompletedOnboarding });
-  if (isPaid) await grantPaidTier(context);
+  if (isPaid) grantPaidTier(context);
   await seed?.(context);
   renderedStores.push(store);
   render(<App store={store} />);

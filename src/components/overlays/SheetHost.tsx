@@ -19,12 +19,17 @@ interface SheetControls {
 type OpenSheet = (element: ReactNode) => Promise<void>;
 
 const OpenSheetContext = createContext<OpenSheet | null>(null);
+const HasOpenSheetContext = createContext(false);
 export const SheetControlsContext = createContext<SheetControls | null>(null);
 
 export function useOpenSheet(): OpenSheet {
   const openSheet = use(OpenSheetContext);
   if (!openSheet) throw new Error('useOpenSheet must be called inside SheetHost');
   return openSheet;
+}
+
+export function useHasOpenSheet(): boolean {
+  return use(HasOpenSheetContext);
 }
 
 export function useSheet(): SheetControls {
@@ -66,7 +71,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
   return (
     <OpenSheetContext value={openSheet}>
       <View className="flex-1" aria-hidden={Boolean(topEntry)}>
-        {children}
+        <HasOpenSheetContext value={Boolean(topEntry)}>{children}</HasOpenSheetContext>
       </View>
       {entries.map((entry) => (
         <View

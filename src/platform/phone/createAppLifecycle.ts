@@ -7,9 +7,10 @@ function toLifecycleState(status: AppStateStatus): AppLifecycleState {
   return status === 'active' || status === 'background' ? status : 'inactive';
 }
 
-export function createAppLifecycle(): AppLifecycle {
+export function createAppLifecycle(isSystemScreenOpen: () => boolean): AppLifecycle {
   return {
     getState: () => toLifecycleState(AppState.currentState),
+    isSystemScreenOpen,
     addListener(listener) {
       const subscription = AppState.addEventListener('change', (status) =>
         listener(toLifecycleState(status)),

@@ -9,6 +9,7 @@ import { createCamera } from './createCamera';
 import { createClipboard } from './createClipboard';
 import { createDatabaseDriver } from './createDatabaseDriver';
 import { createDateTimePicker } from './createDateTimePicker';
+import { createDeviceLock } from './createDeviceLock';
 import { createDocumentPicker } from './createDocumentPicker';
 import { createFileStore } from './createFileStore';
 import { createHaptics } from './createHaptics';
@@ -23,33 +24,36 @@ import { createPhotoLibrary } from './createPhotoLibrary';
 import { createSecureStorage } from './createSecureStorage';
 import { createShareSheet } from './createShareSheet';
 import { createSyncDirectory } from './createSyncDirectory';
+import { trackSystemScreens } from './trackSystemScreens';
 
 export function createPhoneAdapters(): PlatformAdapters {
   const locale = createLocale();
+  const { isSystemScreenOpen, trackMethod } = trackSystemScreens();
   return {
-    appLifecycle: createAppLifecycle(),
+    appLifecycle: createAppLifecycle(isSystemScreenOpen),
     backgroundScheduler: createBackgroundScheduler(),
     backgroundTime: createBackgroundTime(),
-    billing: createBilling(),
-    camera: createCamera(),
+    billing: trackMethod(createBilling(), 'purchase'),
+    camera: trackMethod(createCamera(), 'requestPermission'),
     clipboard: createClipboard(),
     clock: { getNow: () => new Date() },
     createId: randomUUID,
     databaseDriver: createDatabaseDriver(),
     dateTimePicker: createDateTimePicker(locale),
-    documentPicker: createDocumentPicker(),
+    deviceLock: trackMethod(createDeviceLock(), 'authenticate'),
+    documentPicker: trackMethod(createDocumentPicker(), 'pickDocument'),
     fileStore: createFileStore(),
     haptics: createHaptics(),
     http: createHttp(),
     keyValueStore: createKeyValueStore(),
     links: createLinks(),
     locale,
-    notifications: createNotifications(),
+    notifications: trackMethod(createNotifications(), 'requestPermission'),
     pdfPrinter: createPdfPrinter(),
     pdfRenderer: createPdfRenderer(),
-    photoLibrary: createPhotoLibrary(),
+    photoLibrary: trackMethod(createPhotoLibrary(), 'pickPhotos'),
     secureStorage: createSecureStorage(),
-    shareSheet: createShareSheet(),
-    syncDirectory: createSyncDirectory(),
+    shareSheet: trackMethod(createShareSheet(), 'shareFile'),
+    syncDirectory: trackMethod(createSyncDirectory(), 'pickDirectory'),
   };
 }

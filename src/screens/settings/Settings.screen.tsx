@@ -1,5 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Bell from 'lucide-react-native/icons/bell';
+import FileText from 'lucide-react-native/icons/file-text';
+import Shield from 'lucide-react-native/icons/shield';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+
+import { ListRow } from '@/components/list/ListRow';
+import { ListSection } from '@/components/list/ListSection';
 import { Page } from '@/layouts/Page.layout';
+import { usePreferences } from '@/store/hooks';
+import { useEntitlement } from '@/store/useEntitlement';
+
+import { AppLockRow } from '../appLock/AppLockRow';
+import { DisplaySection } from './components/DisplaySection';
 
 export function SettingsScreen() {
-  return <Page title="Settings">{null}</Page>;
+  const { navigate } = useNavigation();
+  const { areRemindersEnabled } = usePreferences();
+  const { tier } = useEntitlement();
+  return (
+    <Page title="Settings" subtitle="No account, no tracking">
+      <ListSection>
+        <ListRow
+          icon={BadgeCheck}
+          title="Subscription"
+          value={tier === 'pro' ? 'Pro' : 'Free'}
+          onPress={() => navigate('Subscription')}
+        />
+      </ListSection>
+      <ListSection title="Doses">
+        <ListRow
+          icon={Bell}
+          title="Reminders"
+          value={areRemindersEnabled ? 'On' : 'Off'}
+          onPress={() => navigate('ReminderSettings')}
+        />
+      </ListSection>
+      <ListSection title="Your data">
+        <AppLockRow />
+      </ListSection>
+      <DisplaySection />
+      <ListSection title="About">
+        <ListRow
+          icon={Stethoscope}
+          title="Medical disclaimer"
+          onPress={() => navigate('Disclaimer')}
+        />
+        <ListRow icon={Shield} title="Privacy policy" onPress={() => navigate('PrivacyPolicy')} />
+        <ListRow icon={FileText} title="Terms of use" onPress={() => navigate('Terms')} />
+      </ListSection>
+    </Page>
+  );
 }

@@ -1,5 +1,7 @@
 import type { ScreenLoaders } from '@/navigation/screenLoaders';
 
-export type SettingsRoutes = Record<never, never>;
+export type SettingsRoutes = { Disclaimer: undefined };
 
-export const settingsScreens: ScreenLoaders<SettingsRoutes> = {};
+export const settingsScreens: ScreenLoaders<SettingsRoutes> = {
+  Disclaimer: () => require('./Disclaimer.screen').DisclaimerScreen,
+};
