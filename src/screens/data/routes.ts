@@ -1,5 +1,13 @@
 import type { ScreenLoaders } from '@/navigation/screenLoaders';
 
-export type DataRoutes = Record<never, never>;
+export type DataRoutes = {
+  Data: undefined;
+  Import: undefined;
+  Report: undefined;
+};
 
-export const dataScreens: ScreenLoaders<DataRoutes> = {};
+export const dataScreens: ScreenLoaders<DataRoutes> = {
+  Data: () => require('./Data.screen').DataScreen,
+  Import: () => require('./Import.screen').ImportScreen,
+  Report: () => require('./Report.screen').ReportScreen,
+};

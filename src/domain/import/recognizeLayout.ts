@@ -1,0 +1,92 @@
+import { normalizeKeyword } from './cells/keywords';
+import { splitHeaderUnit } from './cells/units';
+import { FIELDS_BY_KIND, IMPORT_FIELDS, type ImportField, type Layout } from './importFields';
+import { RECORD_KINDS, type RecordKind } from './importRecord';
+
+const toKey = (name: string) => normalizeKeyword(name).replaceAll(' ', '');
+
+const HEADER_KEYS_BY_FIELD = new Map(
+  Object.entries(IMPORT_FIELDS).map(([field, { headers }]) => [
+    field,
+    headers.split(',').map(toKey),
+  ]),
+);
+const KNOWN_HEADER_KEYS = new Set([...HEADER_KEYS_BY_FIELD.values()].flat());
+
+/** The header without its unit and, unless that is a known name, without any remark or `UTC`. */
+function getHeaderKey(header: string): string {
+  const fullKey = toKey(splitHeaderUnit(header).name);
+  if (KNOWN_HEADER_KEYS.has(fullKey)) return fullKey;
+  const bareHeader = header.normalize('NFKC').replace(/[([].*|[ _](utc|local)$/i, '');
+  return toKey(splitHeaderUnit(bareHeader).name);
+}
+
+export function countKnownHeaders(headers: readonly string[]): number {
+  return headers.filter((header) => KNOWN_HEADER_KEYS.has(getHeaderKey(header))).length;
+}
+
+function assignColumns(kind: RecordKind, headerKeys: readonly string[]): Layout {
+  const columns: Layout['columns'] = {};
+  const freeKeys = [...headerKeys];
+  for (const field of FIELDS_BY_KIND[kind]) {
+    const key = HEADER_KEYS_BY_FIELD.get(field)?.find((candidate) => freeKeys.includes(candidate));
+    if (key === undefined) continue;
+    const columnIndex = freeKeys.indexOf(key);
+    columns[field] = columnIndex;
+    freeKeys[columnIndex] = '';
+  }
+  // Beside a reminder time, MedTimer's "Taken" column repeats the time in the phone's language.
+  if (columns.remindedAt !== undefined) delete columns.status;
+  if (columns.date !== undefined || columns.time === undefined) return { kind, columns };
+  const { time, ...otherColumns } = columns;
+  return { kind, columns: { ...otherColumns, date: time } };
+}
+
+/** The columns that `headers` suggest for `kind`, whether or not they are enough to import. */
+export function suggestLayout(kind: RecordKind, headers: readonly string[]): Layout {
+  return assignColumns(kind, headers.map(getHeaderKey));
+}
+
+function hasAny({ columns }: Layout, ...fields: ImportField[]): boolean {
+  return fields.some((field) => columns[field] !== undefined);
+}
+
+/** Text for the screen that names what `layout` still needs, or null when it is complete. */
+export function findMissingColumns(layout: Layout): string | null {
+  const has = (...fields: ImportField[]) => hasAny(layout, ...fields);
+  if (layout.kind !== 'protocol' && !has('date')) return 'Choose the column with the date.';
+  switch (layout.kind) {
+    case 'protocol':
+      return has('compound') && has('amount', 'defaultDose')
+        ? null
+        : 'Choose the columns with the compound and the amount.';
+    case 'dose':
+      return has('compound', 'amount') ? null : 'Choose the compound or the amount column.';
+    case 'biometric':
+      return has('weight', 'glucose', 'systolic', 'bloodPressure', 'biometricType', 'dayNote')
+        ? null
+        : 'Choose a column with weight, glucose, pressure or notes for the day.';
+    case 'lab':
+      return has('marker') && has('value')
+        ? null
+        : 'Choose the columns with the marker and its value.';
+  }
+}
+
+/** Returns null when the user must assign the columns. */
+export function recognizeLayout(headers: readonly string[]): Layout | null {
+  const headerKeys = headers.map(getHeaderKey);
+  const [protocol, dose, biometric, lab] = RECORD_KINDS.map((kind) =>
+    assignColumns(kind, headerKeys),
+  ).map((layout) => (findMissingColumns(layout) ? null : layout));
+
+  // "Medicine, Dosage, Time" lists compounds: its time is a reminder, not a date.
+  const hasOwnDate = dose && headerKeys[dose.columns.date ?? -1] !== 'time';
+  const isMedicineList = !hasOwnDate && headers.filter(Boolean).length <= 3;
+  const hasScheduleColumns =
+    protocol && hasAny(protocol, 'effectiveDate', 'startDate', 'defaultDose');
+  if (protocol && !hasOwnDate && (hasScheduleColumns || isMedicineList)) return protocol;
+  // A compound column alone proves little: glucose meters export one named "Medication".
+  if (dose && (hasAny(dose, 'amount') || headerKeys.includes('shot'))) return dose;
+  return lab ?? biometric ?? dose ?? null;
+}
