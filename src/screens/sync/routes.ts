@@ -1,5 +1,7 @@
 import type { ScreenLoaders } from '@/navigation/screenLoaders';
 
-export type SyncRoutes = Record<never, never>;
+export type SyncRoutes = { Sync: undefined };
 
-export const syncScreens: ScreenLoaders<SyncRoutes> = {};
+export const syncScreens: ScreenLoaders<SyncRoutes> = {
+  Sync: () => require('./Sync.screen').SyncScreen,
+};
