@@ -4,6 +4,8 @@ import { ALL_TAGS, api } from '@/store/api';
 import { appForegrounded } from '@/store/lifecycleActions';
 
 import { grantPaidTier } from '../test/support/setTier';
+import { connectDemoProvider } from './advisor/connectDemoProvider';
+import { demoProvider } from './advisor/createDemoHttp';
 import type { DevEnvironment } from './DevEnvironment';
 import type { FakeAdapters } from './fakes/createFakeAdapters';
 import { loadSampleData, type SampleProfile } from './sampleData/loadSampleData';
@@ -19,7 +21,9 @@ export function createAutomation({ store, adapters }: DevEnvironment) {
     store,
     /** In the browser, an adapter that `createBrowserAdapters` does not replace is its fake. */
     adapters: adapters as DevEnvironment['adapters'] & FakeAdapters,
+    demoProvider,
     navigationRef,
+    connectDemoProvider: () => connectDemoProvider(store),
     refreshQueries,
     completeOnboarding() {
       const disclaimerAcknowledgedAt = adapters.clock.getNow().toISOString();

@@ -2,6 +2,7 @@ import './preview.css';
 
 import { TextInput } from 'react-native';
 
+import { createDemoHttp } from '../advisor/createDemoHttp';
 import type { DevAdapters } from '../DevEnvironment';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import { FakeBilling } from '../fakes/FakeBilling';
@@ -29,6 +30,7 @@ export async function createBrowserAdapters(): Promise<DevAdapters> {
     billing: new FakeBilling(clock, keyValueStore),
     camera: createCamera(),
     documentPicker: createDocumentPicker(),
+    http: createDemoHttp({ fetch: (url, request) => fetch(url, request) }),
     keyValueStore,
     pdfRenderer: createPdfRenderer(),
     photoLibrary: createPhotoLibrary(),

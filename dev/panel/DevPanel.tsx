@@ -10,7 +10,9 @@ import type { DevEnvironment } from '../DevEnvironment';
 import { BillingSection } from './BillingSection';
 import { ClockSection } from './ClockSection';
 import { NotificationsSection } from './NotificationsSection';
+import { ProviderSection } from './ProviderSection';
 import { SampleDataSection } from './SampleDataSection';
+import { SyncSection } from './SyncSection';
 
 export function DevPanel(environment: DevEnvironment) {
   const [isOpen, setIsOpen] = useState(false);
@@ -37,6 +39,8 @@ export function DevPanel(environment: DevEnvironment) {
         <ClockSection {...environment} />
         <NotificationsSection {...environment} />
         <BillingSection {...environment} />
+        <ProviderSection {...environment} />
+        <SyncSection {...environment} />
       </ScrollView>
     </View>
   );

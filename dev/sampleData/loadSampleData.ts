@@ -11,10 +11,9 @@ export type SampleProfile = 'weekly' | 'stack';
 
 export function loadSampleData(context: ServiceContext, profile: SampleProfile): void {
   runInTransaction(context.db, () => {
-    const compounds = addSampleProtocols(context, profile);
+    addSampleProtocols(context, profile);
     addSampleBiometrics(context, profile);
     addSampleLabs(context, profile);
-    if (profile === 'weekly') return;
-    addSampleVials(context, compounds);
+    addSampleVials(context, profile);
   });
 }

@@ -11,12 +11,10 @@ export interface ServiceContext extends PlatformAdapters {
 
 export function createServiceContext(adapters: PlatformAdapters): ServiceContext {
   let database: Database | undefined;
-  return {
-    ...adapters,
-    launchTimeZone: adapters.locale.getTimeZone(),
-    get db() {
-      database ??= openDatabase(adapters.databaseDriver.executeSql);
-      return database;
-    },
-  };
+  const context = { ...adapters, launchTimeZone: adapters.locale.getTimeZone() };
+  // Babel compiles a spread to Object.assign, which would call a getter in the same literal at once.
+  return Object.defineProperty(context, 'db', {
+    enumerable: true,
+    get: () => (database ??= openDatabase(adapters.databaseDriver.executeSql)),
+  }) as ServiceContext;
 }

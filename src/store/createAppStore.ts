@@ -10,11 +10,12 @@ import {
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { createServiceContext, type ServiceContext } from '@/services/context';
 
+import { advisorStreamSlice } from './advisorStream.slice';
 import { api } from './api';
 import { appLockSlice } from './appLock.slice';
 import { registerListeners } from './registerListeners';
 
-const rootReducer = combineSlices(api, appLockSlice);
+const rootReducer = combineSlices(api, advisorStreamSlice, appLockSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 

@@ -1,7 +1,9 @@
+import { registerAdvisorListeners } from './advisor.listeners';
 import { api } from './api';
 import type { StartAppListening } from './createAppStore';
 import { appForegrounded, appLaunched } from './lifecycleActions';
 import { registerBillingListeners } from './registerBillingListeners';
+import { registerSyncListeners } from './registerSyncListeners';
 import { registerReminderListeners } from './reminders.listeners';
 
 /** Registers the work that follows launch, foreground and data changes. */
@@ -16,6 +18,8 @@ export function registerListeners(startListening: StartAppListening): void {
       dispatch(api.util.invalidateTags(['Clock', 'Locale']));
     },
   });
+  registerAdvisorListeners(startListening);
   registerBillingListeners(startListening);
   registerReminderListeners(startListening);
+  registerSyncListeners(startListening);
 }

@@ -24,9 +24,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFaile
         picture={<IconBadge icon={TriangleAlert} color="warning" size={88} />}
         title="Something went wrong"
         message="This screen could not be shown. Everything you saved is still on your phone."
-        footer={
-          <Button label="Back to Today" onPress={() => this.setState({ hasFailed: false })} />
-        }
+        footer={<Button label="Try again" onPress={() => this.setState({ hasFailed: false })} />}
       />
     );
   }

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Bell from 'lucide-react-native/icons/bell';
 import FileText from 'lucide-react-native/icons/file-text';
+import FolderDown from 'lucide-react-native/icons/folder-down';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Shield from 'lucide-react-native/icons/shield';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 
@@ -13,6 +15,7 @@ import { useEntitlement } from '@/store/useEntitlement';
 
 import { AppLockRow } from '../appLock/AppLockRow';
 import { DisplaySection } from './components/DisplaySection';
+import { SyncRow } from './components/SyncRow';
 
 export function SettingsScreen() {
   const { navigate } = useNavigation();
@@ -35,8 +38,16 @@ export function SettingsScreen() {
           value={areRemindersEnabled ? 'On' : 'Off'}
           onPress={() => navigate('ReminderSettings')}
         />
+        <ListRow icon={MapPin} title="Site rotation" onPress={() => navigate('SiteRotation')} />
       </ListSection>
       <ListSection title="Your data">
+        <ListRow
+          icon={FolderDown}
+          title="Data"
+          description="Import, export, backup and reports"
+          onPress={() => navigate('Data')}
+        />
+        <SyncRow />
         <AppLockRow />
       </ListSection>
       <DisplaySection />
