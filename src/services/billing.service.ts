@@ -15,7 +15,7 @@ async function callStore<Result>({ billing }: ServiceContext, request: () => Pro
   } catch (cause) {
     throw new UserError('The store request failed', {
       code: 'storeUnavailable',
-      userMessage: `Vialnote could not get an answer from ${billing.storeName}. Your plan is unchanged. Check your connection and try again.`,
+      userMessage: `Your plan is unchanged: ${billing.storeName} could not be reached, or declined. Check your connection and store account.`,
       cause,
     });
   }

@@ -1,5 +1,3 @@
-import type { PlanId } from '@/domain/entitlement/entitlement';
-import type { PurchaseResult } from '@/platform/billing';
 import {
   listProducts,
   openSubscriptionManagement,
@@ -17,7 +15,7 @@ const billingApi = api.injectEndpoints({
       // Prices and trial eligibility must be current each time the paywall opens.
       keepUnusedDataFor: 0,
     }),
-    purchasePlan: build.mutation<PurchaseResult['outcome'], PlanId>({
+    purchasePlan: build.mutation({
       queryFn: callService(purchasePlan),
       invalidatesTags: ENTITLEMENT_CHANGE_TAGS,
     }),

@@ -52,7 +52,7 @@ export const FEATURE_OFFERS: Record<PaidFeature, FeatureOffer> = {
   labs: {
     icon: FlaskConical,
     name: 'Labs',
-    headline: 'See your bloodwork over time',
+    headline: 'See your labs over time',
     summary: 'Keep every report in one place, beside the doses you took.',
     benefits: [
       'Trends against your lab’s own ranges',
