@@ -1,5 +1,3 @@
-import type { Compound } from '@/domain/compound/compound';
-import type { CompoundFields } from '@/domain/compound/compoundRules';
 import {
   archiveCompound,
   createCompound,
@@ -29,7 +27,7 @@ export const compoundApi = api.injectEndpoints({
       queryFn: callService(getCompoundDetail),
       providesTags: OVERVIEW_TAGS,
     }),
-    createCompound: build.mutation<Compound, CompoundFields>({
+    createCompound: build.mutation({
       queryFn: callService(createCompound),
       invalidatesTags: COMPOUND_CHANGE_TAGS,
     }),

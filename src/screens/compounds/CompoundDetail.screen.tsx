@@ -8,6 +8,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useGetCompoundDetailQuery } from '@/store/compound.api';
 
 import { ArchiveButton } from './components/ArchiveButton';
+import { CompoundLinks } from './components/CompoundLinks';
 import { PlannedSteps } from './components/PlannedSteps';
 import { ScheduleActions } from './components/ScheduleActions';
 import { ScheduleCard } from './components/ScheduleCard';
@@ -42,6 +43,7 @@ export function CompoundDetailScreen({ navigation, route }: ScreenProps<'Compoun
                 <Text selectable>{detail.compound.notes}</Text>
               </Card>
             )}
+            <CompoundLinks compoundId={compoundId} canLog={isEditable} />
             <VersionTimeline detail={detail} />
             {!detail.compound.isArchived && <ArchiveButton compound={detail.compound} />}
           </>

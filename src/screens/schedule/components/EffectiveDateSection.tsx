@@ -1,4 +1,5 @@
 import { ListSection } from '@/components/list/ListSection';
+import type { LocalDate } from '@/domain/time/localDate';
 import { useTodayDate } from '@/store/hooks';
 
 import { useScheduleFields } from '../hooks/useScheduleForm';
@@ -6,14 +7,26 @@ import { DateRow } from './DateRow';
 
 export function EffectiveDateSection() {
   const today = useTodayDate();
-  const { values, changeValues } = useScheduleFields();
+  const { values, savedValues, changeValues } = useScheduleFields();
+  const effectiveDate = values.effectiveDate ?? today;
+
+  function changeDate(date: LocalDate) {
+    // A pattern chosen in this edit starts with the change. A saved cycle keeps its start.
+    const startsWithChange =
+      values.startDate === effectiveDate && values.type !== savedValues?.type;
+    changeValues({
+      effectiveDate: date === today ? null : date,
+      startDate: startsWithChange ? date : values.startDate,
+    });
+  }
+
   return (
     <ListSection footer="Earlier days and your logs stay as they are.">
       <DateRow
         label="Change applies from"
-        value={values.effectiveDate ?? today}
+        value={effectiveDate}
         minDate={today}
-        onChange={(date) => changeValues({ effectiveDate: date === today ? null : date })}
+        onChange={changeDate}
       />
     </ListSection>
   );

@@ -27,6 +27,7 @@ export function useScheduleFields() {
   const { control, formState, setValue, trigger } = useFormContext<ScheduleFormValues>();
   return {
     values: useWatch({ control }) as ScheduleFormValues,
+    savedValues: formState.defaultValues,
     errors: formState.errors,
     /** Validates the whole form, since one field decides which others are required. */
     changeValues(changes: Partial<ScheduleFormValues>) {
