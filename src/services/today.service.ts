@@ -54,8 +54,11 @@ export function getTodayOverview(context: ServiceContext): TodayOverview {
   };
   const doses = attachCompounds(listScheduledDoses(context, { range }), activeCompounds);
 
-  const earlierDoses = doses.filter((dose) => dose.date < today && isOpenDose(dose));
+  const earlierDoses = doses.filter(
+    (dose) => dose.date < today && (isOpenDose(dose) || dose.log?.localDate === today),
+  );
   const todayDoses = doses.filter((dose) => dose.date === today);
+  const listedDoses = [...earlierDoses, ...todayDoses];
   const laterDoses = attachCompounds(
     activeCompounds.flatMap(
       ({ id: compoundId }) =>
@@ -70,7 +73,7 @@ export function getTodayOverview(context: ServiceContext): TodayOverview {
 
   const otherLogs = selectLogsForRange(context.db, { startDate: today, endDate: today })
     .filter(
-      ({ id, localDate }) => localDate === today && !todayDoses.some(({ log }) => log?.id === id),
+      ({ id, localDate }) => localDate === today && !listedDoses.some(({ log }) => log?.id === id),
     )
     .sort((left, right) => Date.parse(left.takenAt) - Date.parse(right.takenAt));
 
@@ -79,7 +82,7 @@ export function getTodayOverview(context: ServiceContext): TodayOverview {
     now: now.toISOString(),
     activeCompoundCount: activeCompounds.length,
     archivedCompoundCount: compounds.length - activeCompounds.length,
-    summary: buildSummary(context, today, [...earlierDoses, ...todayDoses], laterDoses[0]),
+    summary: buildSummary(context, today, listedDoses, laterDoses[0]),
     earlierDoses,
     todayDoses,
     otherLogs: attachCompounds(otherLogs, activeCompounds),

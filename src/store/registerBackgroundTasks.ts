@@ -1,6 +1,8 @@
+import { finishRunningReplies } from '@/services/advisor/runningReplies';
 import { reconcileReminders } from '@/services/reconcileReminders.service';
 
 import type { AppStore } from './createAppStore';
+import { syncNow } from './sync.api';
 
 type BackgroundJob = (store: AppStore) => Promise<unknown>;
 
@@ -8,7 +10,11 @@ const rebuildReminders: BackgroundJob = ({ context }) =>
   reconcileReminders(context, { isFullRebuild: true });
 
 /** Run in order. Reminders come first, because the operating system can end the task early. */
-const BACKGROUND_JOBS: BackgroundJob[] = [rebuildReminders];
+const BACKGROUND_JOBS: BackgroundJob[] = [
+  rebuildReminders,
+  ({ dispatch }) => dispatch(syncNow()),
+  ({ context }) => finishRunningReplies(context),
+];
 
 async function runBackgroundJobs(store: AppStore): Promise<void> {
   const errors: unknown[] = [];

@@ -34,10 +34,10 @@ export interface TodayOverview {
   activeCompoundCount: number;
   archivedCompoundCount: number;
   summary: TodaySummary;
-  /** Unlogged doses from earlier days that are still offered. */
+  /** Doses from earlier days that are still offered, or were logged today. */
   earlierDoses: CompoundDose[];
   todayDoses: CompoundDose[];
-  /** Today's logs that fill none of `todayDoses`: extra, as-needed, early and late ones. */
+  /** Today's logs that fill none of the above: extra, as-needed and early ones. */
   otherLogs: CompoundLog[];
   /** The next dose of each compound that has none today. */
   upcomingDoses: CompoundDose[];
