@@ -4,7 +4,7 @@ import { addDays, toLocalDate } from '@/domain/time/localDate';
 import { createBiometric } from '@/services/biometrics.service';
 import type { ServiceContext } from '@/services/context';
 
-import type { SampleProfile } from './addSampleProtocols';
+import type { SampleProfile } from './loadSampleData';
 
 const NOTES: [daysAgo: number, text: string][] = [
   [2, 'Mild nausea, gone by lunch'],

@@ -3,7 +3,7 @@ import { addDays, toLocalDate } from '@/domain/time/localDate';
 import type { ServiceContext } from '@/services/context';
 import { createLabReport } from '@/services/labs.service';
 
-import type { SampleProfile } from './addSampleProtocols';
+import type { SampleProfile } from './loadSampleData';
 
 interface SampleReport {
   daysAgo: number;

@@ -58,7 +58,8 @@ export default [
     async prepare(page) {
       await navigateTo(page, 'LabReportEditor');
       await fillRow(page, 1, ['Hematocrit', '51.8', '%', '38.5-50.0']);
-      await fillRow(page, 2, ['Testo']);
+      await pressButton(page, 'Add result');
+      await page.getByLabel('Marker, row 2').fill('Testo');
     },
   },
   {

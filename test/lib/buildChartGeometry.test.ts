@@ -47,7 +47,7 @@ it.each([
   [30, ['24 Oct', '31 Oct', '7 Nov', '14 Nov']],
   [92, ['Nov', 'Dec', 'Jan']],
   [365, ['2027', 'Apr', 'Jul', 'Oct']],
-  [3650, ['2030', '2035']],
+  [3650, ['2028', '2030', '2036']],
 ])('labels a span of %d days', (dayCount, expectedLabels) => {
   const { timeTicks } = buildGeometry([buildPoint(0, [90]), buildPoint(dayCount, [88])]);
 

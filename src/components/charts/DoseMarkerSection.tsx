@@ -4,21 +4,19 @@ import { NO_CHART_COMPOUND_ID } from '@/domain/charts/listDoseChanges';
 import { useGetDoseChangesQuery } from '@/store/charts.api';
 import { useListCompoundsQuery } from '@/store/compound.api';
 import { useTodayDate } from '@/store/hooks';
-import { useUpdatePreferencesMutation } from '@/store/preferences.api';
 
 import { ListRow } from '../list/ListRow';
 import { ListSection } from '../list/ListSection';
-import { useToasts } from '../overlays/ToastProvider';
 import { usePickers } from '../overlays/usePickers';
+import { useSavePreferences } from '../useSavePreferences';
 
 /** Chooses the compound whose dose changes every chart marks. Absent without compounds. */
 export function DoseMarkerSection() {
   const today = useTodayDate();
   const { data: compounds = [] } = useListCompoundsQuery();
   const compound = useGetDoseChangesQuery({ startDate: today, endDate: today }).data?.compound;
-  const [updatePreferences] = useUpdatePreferencesMutation();
+  const savePreferences = useSavePreferences();
   const { pickOption } = usePickers();
-  const { showError } = useToasts();
   if (compounds.length === 0) return null;
 
   async function chooseCompound() {
@@ -36,7 +34,7 @@ export function DoseMarkerSection() {
         { value: NO_CHART_COMPOUND_ID, label: 'None', icon: Syringe, iconColor: 'muted' },
       ],
     });
-    if (chartCompoundId) await updatePreferences({ chartCompoundId }).unwrap().catch(showError);
+    if (chartCompoundId) await savePreferences({ chartCompoundId });
   }
 
   return (

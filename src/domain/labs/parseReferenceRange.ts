@@ -15,7 +15,7 @@ export interface PrintedRange extends ReferenceRange {
 
 const RANGE_PATTERN = new RegExp(
   [
-    String.raw`(?<![\d.,:/^*])(${NUMBER_SOURCE})(?: ?%| [a-zµμ]+/[a-z]+)? ?(?:-{1,2}?|~|to|bis|à|a) ?(${NUMBER_SOURCE})`,
+    String.raw`(?<![\d^*]|\d[.,:])(${NUMBER_SOURCE})(?: ?%| [a-zµμ]+/[a-z]+)? ?(?:-{1,2}?|~|to|bis|à|a) ?(${NUMBER_SOURCE})`,
     String.raw`(${COMPARATOR_SOURCE}|\bbis|\bab) ?(${NUMBER_SOURCE})`,
     String.raw`(${NUMBER_SOURCE}) or (less|lower|more|higher|greater)`,
   ].join('|'),
@@ -23,10 +23,22 @@ const RANGE_PATTERN = new RegExp(
 );
 const UPPER_BOUND_PATTERN = /^(<|bis|less|lower)/i;
 
-// Ages, times of day and titres have the shape of a range but are not the result's bounds.
 const CONDITION_PREFIX_PATTERN = /\b(ages?|aged|alter|days?|weeks?) ?:? ?$/i;
-const CONDITION_SUFFIX_PATTERN =
-  /^(:| ?(y|yrs?|years?|jahren?|ans|months?|weeks?|days?|[ap]\.?m|uhr)(?![\w/]))/i;
+const CONDITION_SUFFIX_PATTERN = /^(:|-\d| ?(y|yrs?|years?|jahren?|ans)(?![\w/]))/i;
+const TIME_SUFFIX_PATTERN = /^ ?(months?|weeks?|days?|[ap]\.?m|uhr)(?![\w/])/i;
+
+/**
+ * Ages, times of day, dates and titres have the shape of a range but are not the result's bounds.
+ * After a label, a time word starts the next label instead, as in `AM 6-19 PM 2-12`.
+ */
+function isCondition(precedingText: string, followingText: string): boolean {
+  const hasLabel = /[a-z][^;|,\n]*$/i.test(precedingText);
+  return (
+    CONDITION_PREFIX_PATTERN.test(precedingText) ||
+    CONDITION_SUFFIX_PATTERN.test(followingText) ||
+    (!hasLabel && TIME_SUFFIX_PATTERN.test(followingText))
+  );
+}
 
 function toReferenceRange(
   match: RegExpMatchArray,
@@ -57,11 +69,9 @@ export function listPrintedRanges(
   let labelStartIndex = 0;
   for (const match of normalizedText.matchAll(RANGE_PATTERN)) {
     const endIndex = match.index + match[0].length;
-    const isCondition =
-      CONDITION_PREFIX_PATTERN.test(normalizedText.slice(0, match.index)) ||
-      CONDITION_SUFFIX_PATTERN.test(normalizedText.slice(endIndex));
-    const range = isCondition ? null : toReferenceRange(match, decimalSeparator);
-    if (!range) continue;
+    const range = toReferenceRange(match, decimalSeparator);
+    const precedingText = normalizedText.slice(labelStartIndex, match.index);
+    if (!range || isCondition(precedingText, normalizedText.slice(endIndex))) continue;
     const segment = normalizedText.slice(labelStartIndex, endIndex);
     ranges.push({ ...range, label: segment.replace(/^[^]*([;|\n]|, )/, '').trim() });
     labelStartIndex = endIndex;

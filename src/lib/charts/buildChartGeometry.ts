@@ -6,7 +6,13 @@ import { downsamplePoints } from '@/domain/charts/downsamplePoints';
 import { DAY_MS } from '@/domain/time/durations';
 
 import { buildBands, type ChartBand } from './buildBands';
-import { buildTimeTicks, buildValueTicks, estimateTextWidth, type AxisTick } from './buildTicks';
+import {
+  buildTimeTicks,
+  buildValueTicks,
+  estimateTextWidth,
+  VALUE_TICK_COUNT,
+  type AxisTick,
+} from './buildTicks';
 
 export interface ChartMarker {
   timeMs: number;
@@ -100,9 +106,11 @@ export function buildChartGeometry<Point extends ChartPoint>(
   const top = visibleMarkers.length > 0 ? MARKER_LABEL_HEIGHT : 0;
   const bottom = height - TIME_AXIS_HEIGHT;
   const scaleY = scaleLinear(getValueDomain(points, minSpanRatio), [
-    bottom - PLOT_INSET * 1.5,
-    top + PLOT_INSET * 1.5,
+    bottom - PLOT_INSET,
+    top + PLOT_INSET,
   ]);
+  // A range band labels its own edges; without one, grid lines enclose the values.
+  if (!points.some(({ bounds }) => bounds)) scaleY.nice(VALUE_TICK_COUNT);
   const valueTicks = points.length > 0 ? buildValueTicks(points, scaleY, formatValue) : [];
   const valueAxisWidth = Math.max(
     0,

@@ -16,9 +16,11 @@ export interface AxisTick {
 
 type Scale = ScaleLinear<number, number>;
 
+export const VALUE_TICK_COUNT = 4;
+
 const AVERAGE_CHARACTER_WIDTH = 6.6;
-const MIN_TIME_TICK_SPACING = 56;
-const MIN_VALUE_TICK_SPACING = 22;
+const MIN_TIME_TICK_SPACING = 48;
+const MIN_VALUE_TICK_SPACING = 16;
 const DAY_STEPS = [1, 2, 7, 14];
 const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 60, 120];
 const AVERAGE_MONTH_DAYS = 30.4;
@@ -40,7 +42,9 @@ export function buildValueTicks(
     boundValues.length === 2 &&
     value >= Math.min(...boundValues) &&
     value <= Math.max(...boundValues);
-  const roundValues = scaleY.ticks(4).filter((value) => !isInsideRange(value));
+  const roundValues = scaleY
+    .ticks(bounds ? 2 : VALUE_TICK_COUNT)
+    .filter((value) => !isInsideRange(value));
 
   const ticks: AxisTick[] = [];
   for (const value of [...boundValues, ...roundValues]) {

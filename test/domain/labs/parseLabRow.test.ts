@@ -27,6 +27,7 @@ describe('values', () => {
     ['−2.5', '.', -2.5, null],
     ['51.8 H', '.', 51.8, null],
     ['3.1 L**', '.', 3.1, null],
+    ['8,4 +', ',', 8.4, null],
     ['2.4 (calc)', '.', 2.4, null],
     ['<5', '.', 5, '<'],
     ['< 0,01', ',', 0.01, '<'],
@@ -91,8 +92,15 @@ describe('ranges', () => {
 
   const PHASE_RANGES = 'Follicular 19-144 pg/mL; Luteal 56-214 pg/mL';
 
-  it('leaves the flag unknown when several ranges are printed', () => {
-    expect(parseRow({ valueText: '30', rangeText: PHASE_RANGES }).flag).toBe('unknown');
+  it.each([
+    PHASE_RANGES,
+    'AM 6.2-19.4 PM 2.3-11.9',
+    'Male:13-17, Female: 12-15',
+    '13-17/12-15',
+    'Follicular 19-144 Day 14: 100-400',
+  ])('leaves the flag unknown for the several ranges of %s', (rangeText) => {
+    expect(listPrintedRanges(rangeText, '.')).toHaveLength(2);
+    expect(parseRow({ valueText: '30', rangeText }).flag).toBe('unknown');
   });
 
   it('applies the range that the user chose', () => {

@@ -24,7 +24,10 @@ export function DecimalSeparatorField({
   ambiguousNumber,
 }: DecimalSeparatorFieldProps) {
   const { formatNumberInput } = useFormatter();
-  const { field, fieldState } = useController({ control, name: 'decimalSeparator' });
+  const {
+    field,
+    formState: { isSubmitted },
+  } = useController({ control, name: 'decimalSeparator' });
   const question = `What does ${ambiguousNumber} mean on this report?`;
   const options = (['.', ','] as const).map((value) => {
     const reading = parseLabNumber(ambiguousNumber, value) ?? 0;
@@ -42,7 +45,9 @@ export function DecimalSeparatorField({
         value={separator}
         onChange={field.onChange}
       />
-      <FieldError message={fieldState.error?.message} />
+      <FieldError
+        message={separator === null && isSubmitted ? 'Choose one to save the report.' : undefined}
+      />
     </Card>
   );
 }

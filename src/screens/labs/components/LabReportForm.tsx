@@ -27,12 +27,14 @@ import { ReportFields } from './ReportFields';
 interface LabReportFormProps {
   title: string;
   initialValues: LabReportFormValues;
-  /** Shown above the fields, such as the pages that the rows were read from. */
+  /** Stays above the scrolling form, such as the page that the rows were read from. */
+  pinned?: ReactNode;
+  /** Scrolls with the form, above its fields. */
   header?: ReactNode;
   /** True when leaving would lose `initialValues`, as it would after an extraction. */
   isUnsaved?: boolean;
-  /** Resolves to the saved report's id, or to nothing to stay on the form. A rejection is shown. */
-  onSubmit: (input: LabReportInput) => Promise<string | null | undefined>;
+  /** Resolves to the saved report's id, or to null to stay on the form. A rejection is shown. */
+  onSubmit: (input: LabReportInput) => Promise<string | null>;
   /** Navigate here: the form no longer asks before leaving. */
   onSaved: (reportId: string) => void;
 }
@@ -41,6 +43,7 @@ interface LabReportFormProps {
 export function LabReportForm({
   title,
   initialValues,
+  pinned,
   header,
   isUnsaved = false,
   onSubmit,
@@ -67,7 +70,7 @@ export function LabReportForm({
     if (!requireAccess('labs')) return;
     try {
       const reportId = await onSubmit(input);
-      if (!reportId) return;
+      if (reportId === null) return;
       allowLeaving();
       onSaved(reportId);
     } catch (error) {
@@ -94,6 +97,7 @@ export function LabReportForm({
   return (
     <Page
       title={title}
+      pinned={pinned}
       footer={
         <>
           <FieldError message={footerError} />

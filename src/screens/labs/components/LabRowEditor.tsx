@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
 import { useWatch, type UseFormSetValue } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Chip, ChipGroup } from '@/components/Chip';
@@ -19,6 +20,20 @@ import type { LabFormControl } from './labFormControl';
 import { MarkerSuggestions } from './MarkerSuggestions';
 
 const CHANGE_OPTIONS = { shouldDirty: true };
+const CHARACTER_WIDTH = 9;
+const CELL_PADDING = 30;
+
+// Results and ranges hold <, > and words, which the decimal keypad lacks.
+const CELLS = [
+  { field: 'valueText', label: 'Result', minWidth: 88, keyboardType: 'numbers-and-punctuation' },
+  { field: 'unit', label: 'Unit', minWidth: 88, keyboardType: 'default' },
+  { field: 'rangeText', label: 'Range', minWidth: 112, keyboardType: 'numbers-and-punctuation' },
+] as const;
+
+/** A cell grows with its text and wraps to its own line, so that the user can check all of it. */
+function getCellWidth(text: string, minWidth: number): number {
+  return Math.max(minWidth, text.length * CHARACTER_WIDTH + CELL_PADDING);
+}
 
 interface LabRowEditorProps {
   control: LabFormControl;
@@ -38,6 +53,8 @@ export function LabRowEditor({
   onRemove,
 }: LabRowEditorProps) {
   const formatter = useFormatter();
+  const { fontScale } = useWindowDimensions();
+  const [isEditingName, setIsEditingName] = useState(false);
   const row = useWatch({ control, name: `rows.${index}` });
   const ranges = listPrintedRanges(row.rangeText, decimalSeparator ?? '.');
   const parsedRow =
@@ -50,13 +67,15 @@ export function LabRowEditor({
       'aria-label': `${label}, row ${index + 1}`,
       autoCorrect: false,
     }) as const;
-  // Values and ranges hold <, > and words, which the decimal keypad lacks.
-  const numberProps = { keyboardType: 'numbers-and-punctuation', autoCapitalize: 'none' } as const;
 
   return (
     <Card className="gap-2 p-3">
       <View className="flex-row gap-1">
-        <FormTextField {...getFieldProps('name', 'Marker')} className="flex-1" />
+        <FormTextField
+          {...getFieldProps('name', 'Marker')}
+          className="flex-1"
+          onFocus={() => setIsEditingName(true)}
+        />
         <View className="pt-2">
           <IconButton
             icon={Trash}
@@ -66,7 +85,7 @@ export function LabRowEditor({
           />
         </View>
       </View>
-      {row.name && !row.valueText ? (
+      {isEditingName && row.name ? (
         <MarkerSuggestions
           searchText={row.name}
           onSelect={({ name, unit }) => {
@@ -76,26 +95,26 @@ export function LabRowEditor({
         />
       ) : null}
       <View className="flex-row flex-wrap gap-2">
-        <FormTextField
-          {...getFieldProps('valueText', 'Result')}
-          {...numberProps}
-          className="grow basis-24"
-        />
-        <FormTextField
-          {...getFieldProps('unit', 'Unit')}
-          autoCapitalize="none"
-          className="grow basis-24"
-        />
-        <FormTextField
-          {...getFieldProps('rangeText', 'Range')}
-          {...numberProps}
-          className="grow basis-[120px]"
-        />
+        {CELLS.map(({ field, label, minWidth, keyboardType }) => (
+          <View
+            key={field}
+            className="max-w-full grow"
+            style={{ flexBasis: getCellWidth(row[field], minWidth) * fontScale }}
+          >
+            <FormTextField
+              {...getFieldProps(field, label)}
+              keyboardType={keyboardType}
+              autoCapitalize="none"
+              onFocus={() => setIsEditingName(false)}
+            />
+          </View>
+        ))}
       </View>
       {ranges.length > 1 && (
         <>
           <Text variant="secondary" className="px-1">
-            Several ranges are printed. Choose the one that applies.
+            Several ranges are printed: {row.rangeText}
+            {'\n'}Choose the one that applies to you.
           </Text>
           <ChipGroup>
             {ranges.map(({ label }, rangeIndex) => (

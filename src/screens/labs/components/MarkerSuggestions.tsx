@@ -3,7 +3,7 @@ import { KNOWN_MARKERS } from '@/domain/labs/knownMarkers';
 import { getMarkerKey, includesMarkerName } from '@/domain/labs/markerNames';
 import { useListLatestMarkersQuery } from '@/store/labs.api';
 
-const MAX_SUGGESTION_COUNT = 3;
+const MAX_SUGGESTION_COUNT = 6;
 
 interface MarkerSuggestionsProps {
   searchText: string;
@@ -26,7 +26,7 @@ export function MarkerSuggestions({ searchText, onSelect }: MarkerSuggestionsPro
   if (suggestions.length === 0 || suggestions.some(({ name }) => name === searchText)) return null;
 
   return (
-    <ChipGroup>
+    <ChipGroup isScrollable>
       {suggestions.slice(0, MAX_SUGGESTION_COUNT).map((suggestion) => (
         <Chip
           key={suggestion.name}

@@ -49,7 +49,7 @@ export function ReportFields({ control }: { control: LabFormControl }) {
         />
         <PickerField
           label="Draw time"
-          value={time.value ? formatTime(time.value) : 'Unknown'}
+          value={time.value ? formatTime(time.value) : 'Not set'}
           onPress={chooseTime}
           className="flex-1"
         />
