@@ -20,6 +20,7 @@ const ESM_PACKAGES = [
 ];
 
 const sharedConfig = {
+  setupFiles: ['<rootDir>/test/support/removeApisMissingInHermes.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
 };
