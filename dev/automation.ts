@@ -8,7 +8,8 @@ import { connectDemoProvider } from './advisor/connectDemoProvider';
 import { demoProvider } from './advisor/createDemoHttp';
 import type { DevEnvironment } from './DevEnvironment';
 import type { FakeAdapters } from './fakes/createFakeAdapters';
-import { loadSampleData, type SampleProfile } from './sampleData/loadSampleData';
+import type { SampleProfile } from './sampleData/addSampleProtocols';
+import { loadSampleData } from './sampleData/loadSampleData';
 
 declare global {
   /** Lets browser tests and the developer console drive the dev entry. */

@@ -25,7 +25,7 @@ function enlargeText() {
     };
   });
   for (const { element, fontSize, lineHeight } of sizes) {
-    if (element.closest('[role="tablist"]')) continue;
+    if (element.closest('[role="tablist"], [role="img"]')) continue;
     const scale = fontSize >= 22 || fontSize <= 11 ? 1.35 : 2;
     element.style.fontSize = `${fontSize * scale}px`;
     element.style.lineHeight = `${lineHeight * scale}px`;

@@ -4,7 +4,7 @@ import { useToasts } from '@/components/overlays/ToastProvider';
 import { selectCompounds } from '@/db/queries/compound.queries';
 
 import type { DevEnvironment } from '../DevEnvironment';
-import type { SampleProfile } from '../sampleData/loadSampleData';
+import type { SampleProfile } from '../sampleData/addSampleProtocols';
 
 export function SampleDataSection({ store }: DevEnvironment) {
   const { showToast } = useToasts();

@@ -2,7 +2,7 @@ import type { Browser, Page } from 'playwright-core';
 
 import type { RootRoutes } from '@/navigation/routes';
 
-import type { SampleProfile } from '../../dev/sampleData/loadSampleData';
+import type { SampleProfile } from '../../dev/sampleData/addSampleProtocols';
 
 export interface AppOptions {
   /** `fresh` starts at onboarding; `empty` has finished it. `stack` is on the paid tier. */

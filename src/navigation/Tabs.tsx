@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { ReminderEffects } from '@/screens/reminders/ReminderEffects';
+
 import type { TabRoutes } from './routes';
 import type { ScreenLoaders } from './screenLoaders';
 import { TabBar } from './TabBar';
@@ -16,13 +18,16 @@ const tabScreens: ScreenLoaders<TabRoutes> = {
 
 export function Tabs() {
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-    >
-      {Object.entries(tabScreens).map(([name, loadScreen]) => (
-        <Tab.Screen key={name} name={name as keyof TabRoutes} getComponent={loadScreen} />
-      ))}
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      >
+        {Object.entries(tabScreens).map(([name, loadScreen]) => (
+          <Tab.Screen key={name} name={name as keyof TabRoutes} getComponent={loadScreen} />
+        ))}
+      </Tab.Navigator>
+      <ReminderEffects />
+    </>
   );
 }
