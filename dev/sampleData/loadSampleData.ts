@@ -6,6 +6,8 @@ import { addSampleLabs } from './addSampleLabs';
 import { addSampleProtocols, type SampleProfile } from './addSampleProtocols';
 import { addSampleVials } from './addSampleVials';
 
+export type { SampleProfile };
+
 export function loadSampleData(context: ServiceContext, profile: SampleProfile): void {
   runInTransaction(context.db, () => {
     addSampleProtocols(context, profile);

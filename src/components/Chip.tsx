@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Icon } from './Icon';
@@ -14,6 +14,7 @@ interface ChipProps {
   /** `radio` for one choice of several, `checkbox` for many, `button` for an action. */
   role?: 'radio' | 'checkbox' | 'button';
   icon?: LucideIcon;
+  leading?: ReactNode;
   accessibilityLabel?: string;
 }
 
@@ -23,6 +24,7 @@ export function Chip({
   isSelected = false,
   role = 'radio',
   icon,
+  leading,
   accessibilityLabel,
 }: ChipProps) {
   const raisedBackground = useRaisedBackground();
@@ -35,6 +37,7 @@ export function Chip({
       onPress={() => onPress()}
       className={`min-h-11 max-w-72 flex-row items-center justify-center gap-1.5 rounded-3xl px-4 py-1 ${isSelected ? 'bg-accent' : raisedBackground}`}
     >
+      {leading}
       {icon && <Icon icon={icon} color={tone} size={15} />}
       <Text variant="label" tone={tone} numberOfLines={2} className="shrink">
         {label}
@@ -46,13 +49,15 @@ export function Chip({
 interface ChipGroupProps {
   /** One line that scrolls to the page's edges, instead of wrapping. */
   isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-export function ChipGroup({ isScrollable = false, children }: ChipGroupProps) {
+export function ChipGroup({ isScrollable = false, scrollRef, children }: ChipGroupProps) {
   if (!isScrollable) return <View className="flex-row flex-wrap gap-2">{children}</View>;
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -18,7 +18,13 @@ export function FigureRow({ figures }: { figures: Figure[] }) {
           accessible
           className={`flex-1 items-center gap-0.5 px-1 ${index > 0 ? 'border-l border-separator' : ''}`}
         >
-          <Text tone={tone} className="text-center font-bold text-lg leading-6 tabular-nums">
+          <Text
+            tone={tone}
+            maxFontSizeMultiplier={1.3}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className="text-center font-bold text-lg leading-6 tabular-nums"
+          >
             {value}
           </Text>
           <Text variant="overline" maxFontSizeMultiplier={1.3} className="text-center">

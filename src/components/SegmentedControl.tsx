@@ -44,7 +44,9 @@ export function SegmentedControl<Value>({
               <Text
                 variant="label"
                 tone={isSelected ? 'foreground' : 'muted'}
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={1.3}
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 className="text-center"
               >
                 {option.label}
