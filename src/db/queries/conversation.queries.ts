@@ -10,8 +10,6 @@ import { toScheduleVersion } from '../scheduleVersionRow';
 import { conversations, messages, suggestionCards } from '../schema/advisor';
 import { scheduleVersions } from '../schema/scheduleVersions';
 
-const PREVIEW_LENGTH = 200;
-
 const { updatedAt: _messageUpdatedAt, ...messageColumns } = getTableColumns(messages);
 const { updatedAt: _cardUpdatedAt, ...cardColumns } = getTableColumns(suggestionCards);
 
@@ -35,7 +33,6 @@ export function selectConversationSummaries(db: Database, limit: number) {
       title: conversations.title,
       lastMessageAt: messages.createdAt,
       lastMessageStatus: messages.status,
-      lastMessageStart: sql<string>`substr(${messages.text}, 1, ${PREVIEW_LENGTH})`,
     })
     .from(messages)
     .crossJoin(conversations)

@@ -12,9 +12,10 @@ import type { CardPayload, SuggestionCard } from '@/domain/advisor/suggestionCar
 import type { Compound } from '@/domain/compound/compound';
 import { getCompoundNameKey } from '@/domain/compound/compoundRules';
 import { createInvalidInputError } from '@/domain/parseInput';
+import { findNextDose } from '@/domain/schedule/expandSchedule';
 import type { ScheduleDefinition } from '@/domain/schedule/scheduleVersion';
 import { getVersionInForce } from '@/domain/schedule/timeline';
-import { toLocalDate } from '@/domain/time/localDate';
+import { toLocalDate, type LocalDate } from '@/domain/time/localDate';
 import { UserError } from '@/domain/UserError';
 
 import type { ServiceContext } from '../context';
@@ -42,10 +43,10 @@ export function proposeCard(
   });
 }
 
-function isOutdated({ db, clock }: ServiceContext, { compoundId, baseVersionId }: SuggestionCard) {
-  const today = toLocalDate(clock.getNow());
+function isBaseInForce({ db }: ServiceContext, card: SuggestionCard, today: LocalDate): boolean {
+  const { compoundId, baseVersionId } = card;
   const versions = selectVersionsByCompound(db, { startDate: today, compoundId }).get(compoundId);
-  return getVersionInForce(versions ?? [], today)?.id !== baseVersionId;
+  return getVersionInForce(versions ?? [], today)?.id === baseVersionId;
 }
 
 export interface CardDetail extends SuggestionCard {
@@ -53,16 +54,25 @@ export interface CardDetail extends SuggestionCard {
   /** Null when the version that the card was proposed for no longer exists. */
   change: { before: ScheduleDefinition; after: ScheduleDefinition } | null;
   isOutdated: boolean;
+  /** The first dose on the new days, while a card that changes them can be applied. */
+  nextDoseDate: LocalDate | null;
 }
 
 export function getCardDetail(context: ServiceContext, card: SuggestionCard): CardDetail {
+  const today = toLocalDate(context.clock.getNow());
   const before = findBaseVersion(context.db, card);
   const after = before && applyCardPayload(before, card.payload);
+  const isPending = card.state === 'pending';
+  const isOutdated = isPending && !isBaseInForce(context, card, today);
+  const changesDays = isPending && !isOutdated && card.payload.action === 'changeSchedule';
+  const nextDose =
+    changesDays && before && after ? findNextDose([{ ...before, ...after }], today) : undefined;
   return {
     ...card,
     compound: selectCompound(context.db, card.compoundId),
     change: before && after ? { before, after } : null,
-    isOutdated: card.state === 'pending' && isOutdated(context, card),
+    isOutdated,
+    nextDoseDate: nextDose?.date ?? null,
   };
 }
 

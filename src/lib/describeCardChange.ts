@@ -1,0 +1,50 @@
+import type { CardPayload } from '@/domain/advisor/suggestionCard';
+import type { DoseUnit } from '@/domain/compound/compound';
+import type { ScheduleDefinition } from '@/domain/schedule/scheduleVersion';
+
+import type { Formatter } from './createFormatter';
+import { describePattern, describeTimes, type ScheduleTextOptions } from './describeSchedule';
+
+export const CARD_ACTION_LABELS: Record<CardPayload['action'], string> = {
+  changeDose: 'Change dose',
+  changeSlots: 'Change time of day',
+  changeSchedule: 'Change days',
+  pause: 'Pause',
+};
+
+export interface ChangeSide {
+  value: string;
+  detail?: string;
+}
+
+/** The two sides of a card, from the app's own data. `after` is null until an amount is given. */
+export function describeCardChange(
+  payload: CardPayload,
+  { before, after }: { before: ScheduleDefinition; after: ScheduleDefinition },
+  options: ScheduleTextOptions & { formatter: Formatter; unit: DoseUnit },
+): { before: ChangeSide; after: ChangeSide | null } {
+  const describeDose = ({ doseMicros }: ScheduleDefinition) => ({
+    value: options.formatter.formatAmount(doseMicros, options.unit),
+  });
+  const describeSlots = (definition: ScheduleDefinition) => ({
+    value: describeTimes(definition, options),
+  });
+  const describeDays = (definition: ScheduleDefinition) => ({
+    value: describePattern(definition, options.today),
+    detail: describeTimes(definition, options),
+  });
+
+  switch (payload.action) {
+    case 'changeDose':
+      return {
+        before: describeDose(before),
+        after: payload.doseMicros === null ? null : describeDose(after),
+      };
+    case 'changeSlots':
+      return { before: describeSlots(before), after: describeSlots(after) };
+    case 'changeSchedule':
+      return { before: describeDays(before), after: describeDays(after) };
+    case 'pause':
+      return { before: describeDays(before), after: { value: 'Paused', detail: 'No reminders' } };
+  }
+}

@@ -1,0 +1,116 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import Brain from 'lucide-react-native/icons/brain';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LockedNotice } from '@/components/billing/LockedNotice';
+import { useFeatureAccess } from '@/components/billing/useFeatureAccess';
+import { Button } from '@/components/Button';
+import { useDiscardGuard } from '@/components/form/useDiscardGuard';
+import { useToasts } from '@/components/overlays/ToastProvider';
+import { QueryContent } from '@/components/QueryContent';
+import { Page, PAGE_CONTENT_STYLE } from '@/layouts/Page.layout';
+import type { ScreenProps } from '@/navigation/routes';
+import {
+  useGetConversationQuery,
+  useSendMessageMutation,
+  useStopReplyMutation,
+} from '@/store/advisor.api';
+import { getErrorMessage } from '@/store/errors';
+import { useGetProviderStatusQuery } from '@/store/provider.api';
+
+import { Composer } from './components/Composer';
+import { MessageList } from './components/MessageList';
+import { STARTER_QUESTIONS, StarterQuestions } from './components/StarterQuestions';
+import { useFollowEnd } from './hooks/useFollowEnd';
+import { useRunWithConsent } from './hooks/useRunWithConsent';
+
+const PAGE_SIZE = 30;
+
+export function ChatScreen({ navigation, route: { params } }: ScreenProps<'Chat'>) {
+  const conversationId = params?.conversationId;
+  const [draft, setDraft] = useState(params?.draft ?? '');
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const query = useGetConversationQuery(conversationId ? { conversationId, limit } : skipToken);
+  const hasNoProvider = useGetProviderStatusQuery().data?.config === null;
+  const [sendMessage, { isLoading: isSending }] = useSendMessageMutation();
+  const [stopReply] = useStopReplyMutation();
+  const runWithConsent = useRunWithConsent({ type: 'chat', conversationId });
+  const { isAllowed } = useFeatureAccess();
+  const { showError } = useToasts();
+  const { scrollProps, followEnd } = useFollowEnd();
+  const insets = useSafeAreaInsets();
+  useDiscardGuard(draft.trim() !== '' && !STARTER_QUESTIONS.some(({ text }) => text === draft));
+
+  async function sendDraft() {
+    const sentConversationId = await sendMessage({ conversationId, text: draft }).unwrap();
+    setDraft('');
+    navigation.setParams({ conversationId: sentConversationId });
+    Keyboard.dismiss();
+    followEnd();
+  }
+
+  async function send() {
+    if (isSending) return;
+    setErrorMessage(undefined);
+    await runWithConsent(sendDraft).catch((error) => setErrorMessage(getErrorMessage(error)));
+  }
+
+  function renderFooter() {
+    if (!isAllowed('advisor')) return <LockedNotice feature="advisor" />;
+    if (hasNoProvider) {
+      return (
+        <Button label="Set up a provider" onPress={() => navigation.navigate('ProviderSettings')} />
+      );
+    }
+    return (
+      <Composer
+        draft={draft}
+        errorMessage={errorMessage}
+        isReplying={query.data?.messages.at(-1)?.status === 'streaming'}
+        onChangeDraft={setDraft}
+        onSend={send}
+        onStop={() => conversationId && stopReply(conversationId).unwrap().catch(showError)}
+      />
+    );
+  }
+
+  return (
+    <Page
+      title={query.data?.title ?? (conversationId ? 'Conversation' : 'New conversation')}
+      action={{ icon: Brain, label: 'Memory', onPress: () => navigation.navigate('Memory') }}
+      footer={renderFooter()}
+      isScrollable={false}
+    >
+      <KeyboardChatScrollView
+        {...scrollProps}
+        offset={insets.bottom}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={[PAGE_CONTENT_STYLE, { gap: 16 }]}
+      >
+        {conversationId ? (
+          <QueryContent query={query}>
+            {({ messages, hasEarlierMessages }) => (
+              <>
+                {hasEarlierMessages && (
+                  <Button
+                    label="Show earlier messages"
+                    variant="text"
+                    onPress={() => setLimit(limit + PAGE_SIZE)}
+                  />
+                )}
+                <MessageList messages={messages} />
+              </>
+            )}
+          </QueryContent>
+        ) : (
+          <StarterQuestions onSelect={setDraft} />
+        )}
+      </KeyboardChatScrollView>
+    </Page>
+  );
+}
