@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Cloud from 'lucide-react-native/icons/cloud';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import TestTubes from 'lucide-react-native/icons/test-tubes';
 import Package from 'lucide-react-native/icons/package';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Syringe from 'lucide-react-native/icons/syringe';
@@ -50,7 +50,7 @@ export const FEATURE_OFFERS: Record<PaidFeature, FeatureOffer> = {
       'Your vials stay here, and logged doses still come off them. Adding or changing vials needs Pro.',
   },
   labs: {
-    icon: FlaskConical,
+    icon: TestTubes,
     name: 'Labs',
     headline: 'See your labs over time',
     summary: 'Keep every report in one place, beside the doses you took.',

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { parseJson } from '../advisor/parseJson';
 import type { PrintedLabRow } from '../labs/labReport';
 import { isLocalDate, type LocalDate } from '../time/localDate';
 import { isWallClockTime, type WallClockTime } from '../time/wallClock';
@@ -36,16 +37,13 @@ const replySchema = z.object({
 function parseReply(replyText: string) {
   // Models wrap the object in a code fence or a sentence.
   const json = replyText.slice(replyText.indexOf('{'), replyText.lastIndexOf('}') + 1);
-  try {
-    return replySchema.parse(JSON.parse(json));
-  } catch {
-    // The cause is dropped, because its message quotes the reply.
-    throw new UserError(`replyText of length ${replyText.length} is not a complete extraction`, {
-      code: 'extractionUnreadable',
-      userMessage:
-        'The model did not answer with a complete table of results. Try again, or choose a model that reads images well.',
-    });
-  }
+  const { data } = replySchema.safeParse(parseJson(json));
+  if (data) return data;
+  throw new UserError(`replyText of length ${replyText.length} is not a complete extraction`, {
+    code: 'extractionUnreadable',
+    userMessage:
+      'The model did not answer with a complete table of results. Try again, or choose a model that reads images well.',
+  });
 }
 
 /** Throws unless `replyText` holds one complete object: a partial table is never repaired. */

@@ -1,5 +1,13 @@
 import type { ScreenLoaders } from '@/navigation/screenLoaders';
 
-export type LabImportRoutes = Record<never, never>;
+import type { PageSource } from './hooks/useLabPages';
 
-export const labImportScreens: ScreenLoaders<LabImportRoutes> = {};
+export type LabImportRoutes = {
+  LabImport: { source: PageSource };
+  LabOriginal: { reportId: string };
+};
+
+export const labImportScreens: ScreenLoaders<LabImportRoutes> = {
+  LabImport: () => require('./LabImport.screen').LabImportScreen,
+  LabOriginal: () => require('./LabOriginal.screen').LabOriginalScreen,
+};

@@ -1,8 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
-import { Icon } from '@/components/Icon';
+import { SelectionMark } from '@/components/SelectionMark';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { BillingProduct } from '@/domain/entitlement/billingProduct';
@@ -36,11 +35,7 @@ export function PlanCard({
       onPress={() => onSelect()}
       className={`flex-row items-center gap-3 rounded-3xl border-2 bg-surface px-3.5 py-2.5 ${isSelected ? 'border-accent' : 'border-transparent'}`}
     >
-      <View
-        className={`size-6 items-center justify-center rounded-full ${isSelected ? 'bg-accent' : 'border-[1.5px] border-muted'}`}
-      >
-        {isSelected && <Icon icon={Check} color="accent-foreground" size={16} strokeWidth={3} />}
-      </View>
+      <SelectionMark shape="radio" isSelected={isSelected} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text variant="strong">{PLAN_LABELS[product.planId]}</Text>
