@@ -1,8 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
-
-import { Icon } from '../Icon';
+import { SelectionMark } from '../SelectionMark';
 import { Touchable } from '../Touchable';
 import { ROW_CLASSES, RowContent, type RowContentProps } from './RowContent';
 
@@ -29,15 +25,7 @@ export function ChoiceRow({
       className={ROW_CLASSES}
     >
       <RowContent {...contentProps} />
-      <View
-        className={twMerge(
-          'size-6 items-center justify-center',
-          role === 'radio' ? 'rounded-full' : 'rounded-lg',
-          isSelected ? 'bg-accent' : 'border-[1.5px] border-muted',
-        )}
-      >
-        {isSelected && <Icon icon={Check} color="accent-foreground" size={16} strokeWidth={3} />}
-      </View>
+      <SelectionMark shape={role} isSelected={isSelected} />
     </Touchable>
   );
 }

@@ -13,6 +13,7 @@ import { Page } from '@/layouts/Page.layout';
 import { usePreferences } from '@/store/hooks';
 import { useEntitlement } from '@/store/useEntitlement';
 
+import { AdvisorSettingsSection } from '../advisor/components/AdvisorSettingsSection';
 import { AppLockRow } from '../appLock/AppLockRow';
 import { DisplaySection } from './components/DisplaySection';
 import { SyncRow } from './components/SyncRow';
@@ -50,6 +51,7 @@ export function SettingsScreen() {
         <SyncRow />
         <AppLockRow />
       </ListSection>
+      <AdvisorSettingsSection />
       <DisplaySection />
       <ListSection title="About">
         <ListRow
