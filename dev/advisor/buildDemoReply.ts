@@ -3,6 +3,15 @@ import { formatStructuredBlock } from './scriptedResponses';
 const ACTIVE_COMPOUND_PATTERN = /^- ("(?:[^"\\]|\\.)*").* per dose; (.*)$/gm;
 const ADHERENCE_PATTERN = /^- "(.*?)": .*adherence (\d+ of \d+)/gm;
 
+const CARD_STEPS = `### To see suggestion cards
+
+1. Add a compound with a *schedule*.
+2. Under \`AI data sharing\`, tick:
+   - **Protocol**
+   - **Doses**
+
+> This reply is scripted. A [link](https://example.com) shows its address first.`;
+
 function formatAdherenceTable(systemText: string): string {
   const rows = [...systemText.matchAll(ADHERENCE_PATTERN)].map(
     ([, name, counts]) => `| ${name} | ${counts} |`,
@@ -23,7 +32,7 @@ export function buildDemoReply(systemText: string): string {
   );
   const summary = formatAdherenceTable(systemText);
   if (!first || !second) {
-    return `${summary}\n\nThis demo suggests changes once **Protocol** is shared and a compound has a schedule.`;
+    return `${summary}\n\n${CARD_STEPS}`;
   }
   const block = formatStructuredBlock({
     suggestions: [

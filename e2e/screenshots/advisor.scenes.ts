@@ -94,6 +94,7 @@ const PAID_SCENES: Scene[] = [
       createPressStep(/^Dismiss/),
     ),
   },
+  { name: 'advisor-chat-markdown', prepare: createOutcomeStep('reply', 'link') },
   { name: 'advisor-chat-waiting', prepare: createOutcomeStep('timedOut', 'Thinking…') },
   { name: 'advisor-chat-cut', prepare: createOutcomeStep('connectionLost', 'Retry') },
   { name: 'advisor-chat-rejected-key', prepare: createOutcomeStep('invalidKey', 'Retry') },

@@ -1,9 +1,11 @@
 import type { CardPayload } from '@/domain/advisor/suggestionCard';
 import type { DoseUnit } from '@/domain/compound/compound';
+import { getSlotTime } from '@/domain/schedule/doseTime';
 import type { ScheduleDefinition } from '@/domain/schedule/scheduleVersion';
 
 import type { Formatter } from './createFormatter';
 import { describePattern, describeTimes, type ScheduleTextOptions } from './describeSchedule';
+import { formatList, SLOT_LABELS } from './formatText';
 
 export const CARD_ACTION_LABELS: Record<CardPayload['action'], string> = {
   changeDose: 'Change dose',
@@ -26,9 +28,18 @@ export function describeCardChange(
   const describeDose = ({ doseMicros }: ScheduleDefinition) => ({
     value: options.formatter.formatAmount(doseMicros, options.unit),
   });
-  const describeSlots = (definition: ScheduleDefinition) => ({
-    value: describeTimes(definition, options),
-  });
+  const describeSlots = (definition: ScheduleDefinition): ChangeSide => {
+    if (definition.type === 'weekdays' && definition.slotsByWeekday) {
+      return { value: 'By day', detail: describeTimes(definition, options) };
+    }
+    const times = definition.slots.map((slot) =>
+      options.formatter.formatTime(getSlotTime(definition, slot, options.defaultSlotTimes)),
+    );
+    return {
+      value: formatList(definition.slots.map((slot) => SLOT_LABELS[slot])),
+      detail: formatList(times),
+    };
+  };
   const describeDays = (definition: ScheduleDefinition) => ({
     value: describePattern(definition, options.today),
     detail: describeTimes(definition, options),

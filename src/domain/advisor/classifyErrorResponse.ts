@@ -20,7 +20,7 @@ const API_KEY_PATTERN = /api[ _-]?key/i;
 const NO_VISION_PATTERN = /image|vision|multi-?modal/i;
 const UNSUPPORTED_PATTERN = /\b(not|no|only|unsupported|missing)\b|n't|must be a string/i;
 const TOO_LARGE_PATTERN =
-  /context[ _](length|window|size)|too long|input token count|reduce the length|maximum prompt length/i;
+  /context[ _](length|window|size)|is too long|input token count|reduce the length|maximum prompt length/i;
 const NO_CREDIT_PATTERN =
   /insufficient_quota|credit[ _]balance|credits|(spend(ing)?|budget|key)[ _]limit|API usage limit|blocked_api_access/i;
 const UNKNOWN_MODEL_PATTERN = /invalid[ _]model|model_not_found|not a valid model/i;
@@ -60,7 +60,8 @@ export function classifyErrorResponse(
   { now, hasImages }: { now: Date; hasImages: boolean },
 ): ProviderFailure {
   const { status, body } = response;
-  const detail = readErrorMessage(parseJson(body)) ?? `HTTP ${status}`;
+  const json = parseJson(body);
+  const detail = readErrorMessage(json) ?? `HTTP ${status}`;
   if (status === 401 || (status === 400 && API_KEY_PATTERN.test(detail))) {
     return { code: 'invalidKey' };
   }
@@ -72,7 +73,8 @@ export function classifyErrorResponse(
     return { code: status >= 500 ? 'overloaded' : 'rateLimited', retryAfterSeconds };
   }
 
-  const code = classifyByContent(response);
+  // An HTML error page can contain any of the words that identify a failure.
+  const code = classifyByContent({ ...response, body: json === undefined ? '' : body });
   const isImageRefused =
     hasImages &&
     (code === 'providerError' || code === 'unknownModel') &&

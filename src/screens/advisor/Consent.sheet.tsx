@@ -11,7 +11,7 @@ import { useSheet } from '@/components/overlays/SheetHost';
 import { Text } from '@/components/Text';
 import { DATA_CATEGORIES, type DataCategory } from '@/domain/advisor/dataCategory';
 import type { Destination } from '@/domain/advisor/providerConfig';
-import { PROVIDERS } from '@/domain/advisor/providers';
+import { describeProvider } from '@/lib/advisorLabels';
 import { getErrorMessage } from '@/store/errors';
 import { useGrantConsentMutation } from '@/store/provider.api';
 
@@ -48,7 +48,7 @@ export function ConsentSheet({
 
   return (
     <Sheet
-      title={`Share with ${PROVIDERS[destination.providerId].label}?`}
+      title={`Share with ${describeProvider(destination.providerId)}?`}
       leading={<IconBadge icon={ShieldCheck} size={44} />}
       footer={
         <>
@@ -67,12 +67,14 @@ export function ConsentSheet({
         </>
       }
     >
-      <Text variant="secondary" className="px-1">
-        What you tick goes straight from this phone to{' '}
-        <Text variant="label">{destination.hostname}</Text>
-        {purpose.type === 'setup' ? ' when you chat. Setup sends none of it.' : '.'} You can
-        withdraw this at any time in Settings.
-      </Text>
+      <View accessible className="px-1">
+        <Text variant="secondary">Sent straight from this phone to</Text>
+        <Text variant="strong">{destination.hostname}</Text>
+        <Text variant="secondary">
+          {purpose.type === 'setup' && 'Setup sends none of the data below; chat does. '}
+          You can withdraw this at any time in Settings.
+        </Text>
+      </View>
       <CategoryList categories={categories} onChange={setCategories} />
       <View className="-mt-2 flex-row flex-wrap justify-between">
         <Button

@@ -12,9 +12,9 @@ import { useToasts } from '@/components/overlays/ToastProvider';
 import { QueryContent } from '@/components/QueryContent';
 import type { Consent } from '@/domain/advisor/consent';
 import type { Destination } from '@/domain/advisor/providerConfig';
-import { PROVIDERS } from '@/domain/advisor/providers';
 import { toLocalDate } from '@/domain/time/localDate';
 import { Page } from '@/layouts/Page.layout';
+import { describeProvider } from '@/lib/advisorLabels';
 import { formatShortDate } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
 import { useTodayDate } from '@/store/hooks';
@@ -40,7 +40,7 @@ function CurrentConsent({ consent }: { consent: Consent }) {
       <ListSection>
         <ListRow
           icon={ShieldCheck}
-          title={`Sharing with ${PROVIDERS[providerId].label}`}
+          title={`Sharing with ${describeProvider(providerId)}`}
           description={joinDetails(hostname, `allowed ${grantedDate}`)}
         />
         <ListRow

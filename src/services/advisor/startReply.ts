@@ -11,6 +11,9 @@ import { requestChatReply } from './providerRequest.service';
 import { ReplyRecord } from './replyRecord';
 import { getRunningReplies } from './runningReplies';
 
+/** Each update parses the whole reply as Markdown, so a longer reply is updated less often. */
+const MIN_SHOWN_GROWTH_RATIO = 0.005;
+
 export interface ReplyObserver {
   onText(progress: { conversationId: string; messageId: string; text: string }): void;
   onSettled(): void;
@@ -33,7 +36,13 @@ export function startReply(
   const { appLifecycle, backgroundTime } = context;
   const record = new ReplyRecord(context, message);
   const controller = new AbortController();
-  const showText = (text: string) => observer.onText({ conversationId, messageId, text });
+
+  let shownLength = 0;
+  function showText(text: string) {
+    if (Math.abs(text.length - shownLength) < text.length * MIN_SHOWN_GROWTH_RATIO) return;
+    shownLength = text.length;
+    observer.onText({ conversationId, messageId, text });
+  }
 
   let isResumeAllowed = false;
   let resume = () => {};

@@ -27,6 +27,7 @@ describe('classifyErrorResponse', () => {
     ['unknownModel', 404, {}],
     ['unknownModel', 400, { message: 'No such thing', type: 'invalid_model' }],
     ['overloaded', 529, buildError('Overloaded')],
+    ['overloaded', 503, buildError('The request took too long')],
     ['providerError', 422, { message: { detail: [] } }],
   ])('reports %s for status %d with %j', (expectedCode, status, body) => {
     expect(classify(status, body).code).toBe(expectedCode);
@@ -42,6 +43,11 @@ describe('classifyErrorResponse', () => {
   ])('reads the delay from headers %j and body %j', (headers, body, expectedSeconds) => {
     const { code, retryAfterSeconds } = classify(429, body, headers);
     expect([code, retryAfterSeconds]).toEqual(['rateLimited', expectedSeconds]);
+  });
+
+  it('classifies an HTML page by its status alone', () => {
+    const response = { status: 502, headers: new Headers(), body: '<footer>Credits</footer>' };
+    expect(classifyErrorResponse(response, { now, hasImages: false }).code).toBe('overloaded');
   });
 
   it('reports a server error with a delay as overloaded', () => {

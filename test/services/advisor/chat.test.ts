@@ -59,6 +59,12 @@ describe('sendMessage', () => {
     expect(listConversations(chat.context, 10).summaries).toEqual([]);
   });
 
+  it('reports a long reply in fewer updates than it has tokens', async () => {
+    const reply = await chat.exchange('Question', 'word '.repeat(4_000));
+    expect(reply.text).toHaveLength(19_999);
+    expect(chat.shownTexts.length).toBeLessThan(1_000);
+  });
+
   it('refuses a second message while a reply is running', async () => {
     await startStreaming();
     expect(() => chat.send('More')).toThrow(expect.objectContaining({ code: 'replyRunning' }));

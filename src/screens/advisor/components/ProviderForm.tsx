@@ -72,7 +72,8 @@ export function ProviderForm({ providerId, savedConfig, onChangeProvider }: Prov
 
   const footer = (
     <>
-      {result && <Notice {...result} icon={result.tone === 'accent' ? CircleCheck : undefined} />}
+      {result?.tone === 'danger' && <Notice {...result} />}
+      {result?.tone === 'accent' && !formState.isDirty && <Notice {...result} icon={CircleCheck} />}
       <View className="flex-row gap-3">
         <Button
           label="Test"
@@ -124,7 +125,7 @@ export function ProviderForm({ providerId, savedConfig, onChangeProvider }: Prov
         name="apiKey"
         label={isHosted ? 'API key' : 'API key (optional)'}
         secureTextEntry
-        placeholder={hasStoredKey ? 'Saved. Paste another to replace it.' : undefined}
+        placeholder={hasStoredKey ? 'Key saved' : undefined}
         hint="Kept in this phone’s keychain, and sent to this address only."
       />
       <FormTextField {...LITERAL_INPUT} control={control} name="model" label="Model" />

@@ -100,7 +100,6 @@ export function SuggestionCardView({ card }: { card: CardDetail }) {
               label="New dose"
               suffix={compound.unit}
               keyboardType="decimal-pad"
-              className="flex-[1.4]"
               value={amountText}
               onChangeText={setAmountText}
             />
