@@ -55,6 +55,25 @@ export default [
     prepare: (page) => openCompound(page, 'Semaglutide'),
   },
   { name: 'compounds-cycle', data: 'stack', prepare: (page) => openCompound(page, 'BPC-157') },
+  {
+    name: 'compounds-archived',
+    data: 'weekly',
+    async prepare(page) {
+      await openCompound(page, 'Semaglutide');
+      await pressButton(page, 'Delete compound');
+      await pressButton(page, 'Delete and keep logs');
+      await pressButton(page, /^Semaglutide/);
+    },
+  },
+  {
+    name: 'schedule-step',
+    data: 'weekly',
+    height: 1100,
+    async prepare(page) {
+      await openCompound(page, 'Semaglutide');
+      await pressButton(page, /^Plan a step/);
+    },
+  },
   { name: 'compounds-paused', data: 'weekly', prepare: pauseSchedule },
   { name: 'compounds-editor', isMain: true, prepare: (page) => navigateTo(page, 'CompoundEditor') },
   {
@@ -102,6 +121,7 @@ export default [
     async prepare(page) {
       await pauseSchedule(page);
       await page.evaluate(() => vialnoteDev.setNow('2027-02-01T09:00:00'));
+      await page.getByText('Schedule paused').waitFor({ state: 'hidden' });
       await pressButton(page, 'Resume schedule');
     },
   },
@@ -120,6 +140,29 @@ export default [
       await openTab(page, 'History');
       await pressButton(page, 'Previous month');
       await choose(page, /missed/);
+    },
+  },
+  {
+    name: 'history-logged-twice',
+    data: 'weekly',
+    height: 1000,
+    async prepare(page) {
+      await page.evaluate(() => {
+        vialnoteDev.adapters.databaseDriver.executeSql(
+          `UPDATE dose_logs SET scheduled_date = '2026-12-31' WHERE scheduled_date = '2027-01-07'`,
+        );
+        vialnoteDev.refreshQueries();
+      });
+      await openTab(page, 'History');
+      await choose(page, /^Thursday 7 January/);
+    },
+  },
+  {
+    name: 'history-filtered',
+    data: 'stack',
+    async prepare(page) {
+      await openCompound(page, 'BPC-157');
+      await pressButton(page, 'Show in History');
     },
   },
   {

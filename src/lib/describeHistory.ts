@@ -75,14 +75,14 @@ function describeLog(log: DoseLog, { formatter, today }: EntryTextOptions): stri
   const details = joinDetails(
     isSkipped ? 'Skipped' : formatter.formatAmount(log.amountMicros, log.unit),
     !isSkipped && formatter.formatTime(toRecordedTime(log.takenAt, log.utcOffsetMinutes)),
-    log.site,
     log.isExtra && 'Extra dose',
     !log.isExtra &&
       scheduledDate !== null &&
       scheduledDate !== localDate &&
       `Due ${formatMediumDate(scheduledDate, today)}`,
   );
-  return log.note ? `${details}\n${shortenNote(log.note)}` : details;
+  const remarks = joinDetails(log.site, log.note && shortenNote(log.note));
+  return remarks ? `${details}\n${remarks}` : details;
 }
 
 function describeDose(dose: ScheduledDose, { unit, formatter, today }: EntryTextOptions): string {
@@ -94,7 +94,7 @@ function describeDose(dose: ScheduledDose, { unit, formatter, today }: EntryText
   );
 }
 
-/** "50 mg · 8:04 AM · Left thigh", "0.5 mg · 8:00 PM · Missed" */
+/** "0.5 mg · 8:00 PM · Missed". A log has its site and note on a second line. */
 export function describeEntry(entry: HistoryEntry, options: EntryTextOptions): string {
   return entry.kind === 'log' ? describeLog(entry.log, options) : describeDose(entry.dose, options);
 }

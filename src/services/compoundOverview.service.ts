@@ -6,12 +6,13 @@ import type { DoseLog } from '@/domain/dose/doseLog';
 import type { ScheduledDose } from '@/domain/dose/scheduledDose';
 import { isLocked } from '@/domain/entitlement/lockPeriod';
 import type { ScheduleVersion } from '@/domain/schedule/scheduleVersion';
-import { buildTimeline, getCurrentVersion } from '@/domain/schedule/timeline';
+import { buildTimeline } from '@/domain/schedule/timeline';
 import { toLocalDate, type LocalDate } from '@/domain/time/localDate';
 
 import { listLockPeriods } from './compoundLock.service';
 import type { ServiceContext } from './context';
 import { findNextOpenDose } from './scheduledDose.service';
+import { resolveCurrentVersion } from './schedule.service';
 
 export interface CompoundOverview {
   compound: Compound;
@@ -38,7 +39,7 @@ function buildOverview(
   return {
     compound,
     today,
-    currentVersion: getCurrentVersion(versions, today) ?? null,
+    currentVersion: resolveCurrentVersion(context, versions, today) ?? null,
     nextDose: findNextOpenDose(context, { compoundId: compound.id, fromDate: today }),
     isLocked: isLocked(listLockPeriods(context), compound.id),
   };

@@ -11,7 +11,7 @@ import {
 import { planResume, type StepDate } from '@/domain/schedule/planResume';
 import { localDateSchema, scheduleDefinitionSchema } from '@/domain/schedule/scheduleRules';
 import type { ScheduleDefinition, ScheduleVersion } from '@/domain/schedule/scheduleVersion';
-import { findPause, getVersionInForce } from '@/domain/schedule/timeline';
+import { findPause, getCurrentVersion, getVersionInForce } from '@/domain/schedule/timeline';
 import { addDays, toLocalDate, type LocalDate } from '@/domain/time/localDate';
 import { UserError } from '@/domain/UserError';
 
@@ -19,6 +19,20 @@ import { assertCompoundUnlocked } from './compoundLock.service';
 import type { ServiceContext } from './context';
 import { assertFeatureAllowed } from './entitlement.service';
 import { deleteVersions, writePause, writeVersions } from './scheduleVersion.service';
+
+/**
+ * The version whose dose the user is on at `date`. During a pause that is the one from before it,
+ * since the version in force can be a suspended step whose dose never applied.
+ */
+export function resolveCurrentVersion(
+  { db }: ServiceContext,
+  versions: readonly ScheduleVersion[],
+  date: LocalDate,
+): ScheduleVersion | undefined {
+  const current = getCurrentVersion(versions, date);
+  if (!current?.isPaused) return current;
+  return findPause(selectCompoundVersions(db, current.compoundId), date)?.version;
+}
 
 export function assertCompoundEditable(context: ServiceContext, compoundId: string): void {
   if (selectCompound(context.db, compoundId).isArchived) {

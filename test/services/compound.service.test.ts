@@ -7,9 +7,9 @@ import {
   updateCompound,
 } from '@/services/compound.service';
 import { chooseUnlockedCompound } from '@/services/compoundLock.service';
-import { getCompoundDetail } from '@/services/compoundOverview.service';
+import { getCompoundDetail, listCompoundOverviews } from '@/services/compoundOverview.service';
 import { logDose } from '@/services/dose.service';
-import { saveSchedule } from '@/services/schedule.service';
+import { pauseSchedule, saveSchedule } from '@/services/schedule.service';
 import { addVials } from '@/services/vial.service';
 
 import { createTestContext, type TestContext } from '../support/createTestContext';
@@ -102,6 +102,14 @@ describe('archiving', () => {
       currentVersion: { isPaused: true },
     });
   });
+});
+
+it('shows the dose from before a pause after the date of a suspended step has passed', () => {
+  const definition = buildDefinition({ doseMicros: 5_000_000 });
+  saveSchedule(context, { compoundId, definition, effectiveDate: '2027-02-01' });
+  pauseSchedule(context, compoundId);
+  context.clock.setNow('2027-02-10T07:00:00');
+  expect(listCompoundOverviews(context)[0]?.currentVersion?.doseMicros).toBe(1_000_000);
 });
 
 describe('on the free tier', () => {

@@ -1,4 +1,5 @@
 import type { LocalDate } from '../time/localDate';
+import { getCycleStart } from './cycleProgress';
 import { scheduleDefinitionSchema } from './scheduleRules';
 import type { ScheduleDefinition, ScheduleVersion } from './scheduleVersion';
 import { getVersionInForce, listPlannedSteps } from './timeline';
@@ -15,6 +16,15 @@ export function toDefinition(schedule: ScheduleDefinition): ScheduleDefinition {
 
 export function isSameDefinition(left: ScheduleDefinition, right: ScheduleDefinition): boolean {
   return JSON.stringify(toDefinition(left)) === JSON.stringify(toDefinition(right));
+}
+
+/** Start dates that are whole cycles apart give the same doses from `date` on. */
+function isEquivalentFrom(date: LocalDate, left: ScheduleDefinition, right: ScheduleDefinition) {
+  return (
+    getCycleStart(left, date) === getCycleStart(right, date) &&
+    left.endDate === right.endDate &&
+    isSameDefinition(left, { ...right, startDate: left.startDate })
+  );
 }
 
 /** Returns `target` with one part taken from `source`. */
@@ -39,7 +49,8 @@ export function carryEdit(
 ): readonly ScheduleStep[] {
   return [copyDose, copyTimes, copyPattern].reduce((currentSteps, copyPart) => {
     const ownValueIndex = steps.findIndex(
-      ({ definition }) => !isSameDefinition(definition, copyPart(definition, previous)),
+      ({ definition, effectiveDate }) =>
+        !isEquivalentFrom(effectiveDate, definition, copyPart(definition, previous)),
     );
     return currentSteps.map((step, index) =>
       ownValueIndex === -1 || index < ownValueIndex

@@ -1,4 +1,4 @@
-import { countDaysBetween, type LocalDate } from '../time/localDate';
+import { addDays, countDaysBetween, type LocalDate } from '../time/localDate';
 import { getLastDate } from './expandSchedule';
 import type { ScheduleDefinition } from './scheduleVersion';
 
@@ -37,4 +37,28 @@ export function getCycleProgress(
       return { phase: 'run', day: dayIndex + 1, dayCount };
     }
   }
+}
+
+/** The number of days after which the pattern repeats, counted from its start. */
+export function getCycleLength(definition: ScheduleDefinition): number {
+  switch (definition.type) {
+    case 'daily':
+    case 'weekdays':
+    case 'window':
+      return 1;
+    case 'everyN':
+      return definition.everyN;
+    case 'onOff':
+      return definition.onDays + definition.offDays;
+    case 'singleRun':
+      return Infinity;
+  }
+}
+
+/** The first day of the cycle that contains `date`. Before the schedule starts, its start. */
+export function getCycleStart(definition: ScheduleDefinition, date: LocalDate): LocalDate {
+  const dayIndex = countDaysBetween(definition.startDate, date);
+  return dayIndex < 0
+    ? definition.startDate
+    : addDays(date, -(dayIndex % getCycleLength(definition)));
 }

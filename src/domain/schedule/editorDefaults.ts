@@ -1,4 +1,6 @@
 import { addDays, type LocalDate } from '../time/localDate';
+import type { ScheduleStep } from './carryEdit';
+import { getCycleLength, getCycleStart } from './cycleProgress';
 import type { ScheduleFormValues } from './scheduleForm';
 import type { ScheduleDefinition, ScheduleType, ScheduleVersion } from './scheduleVersion';
 import { getCurrentVersion, listPlannedSteps } from './timeline';
@@ -49,4 +51,21 @@ export function getTypeChanges(
     values.type !== 'window' && values.endDate !== null && values.endDate >= startDate;
   const defaultEndDate = type === 'window' ? addDays(startDate, DEFAULT_SPAN_DAYS - 1) : null;
   return { type, startDate, endDate: hasOwnEndDate ? values.endDate : defaultEndDate };
+}
+
+/**
+ * A new interval or cycle length counts from the cycle in progress, unless the user chose a start.
+ * Counting from the original start would put the next dose on an arbitrary day.
+ */
+export function anchorChangedCycle(
+  { definition, effectiveDate }: ScheduleStep,
+  saved: ScheduleDefinition | null,
+): ScheduleStep {
+  const needsAnchor =
+    definition.type === saved?.type &&
+    definition.startDate === saved.startDate &&
+    getCycleLength(definition) !== getCycleLength(saved) &&
+    (definition.endDate === null || definition.endDate >= effectiveDate);
+  const startDate = needsAnchor ? getCycleStart(saved, effectiveDate) : definition.startDate;
+  return { effectiveDate, definition: { ...definition, startDate } };
 }

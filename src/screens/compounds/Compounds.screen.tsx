@@ -27,8 +27,8 @@ export function CompoundsScreen({ navigation }: ScreenProps<'Compounds'>) {
   return (
     <Page
       title="Compounds"
-      footer={
-        active.length > 0 && <Button label="Add compound" icon={Plus} onPress={addCompound} />
+      action={
+        active.length > 0 ? { icon: Plus, label: 'Add compound', onPress: addCompound } : undefined
       }
     >
       <QueryContent query={query}>

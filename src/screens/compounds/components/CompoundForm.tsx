@@ -40,10 +40,9 @@ export function CompoundForm({ title, compounds, detail }: CompoundFormProps) {
   const { formatAmountInput } = useFormatter();
   const { requireAccess } = useFeatureAccess();
   const askAboutScheduledDose = useScheduledDoseQuestion();
-  const [createCompound] = useCreateCompoundMutation();
-  const [updateCompound] = useUpdateCompoundMutation();
+  const [createCompound, { isLoading: isCreating }] = useCreateCompoundMutation();
+  const [updateCompound, { isLoading: isUpdating }] = useUpdateCompoundMutation();
   const compound = detail?.compound;
-  const activeCompounds = compounds.filter(({ isArchived }) => !isArchived);
 
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: standardSchemaResolver(createCompoundFormSchema(decimalSeparator)),
@@ -52,7 +51,7 @@ export function CompoundForm({ title, compounds, detail }: CompoundFormProps) {
       defaultDoseMicros: compound ? formatAmountInput(compound.defaultDoseMicros) : '',
       unit: compound?.unit ?? 'mg',
       route: compound ? (compound.route ?? '') : COMMON_ROUTES[0],
-      color: compound?.color ?? suggestCompoundColor(activeCompounds),
+      color: compound?.color ?? suggestCompoundColor(compounds),
       notes: compound?.notes ?? '',
     },
   });
@@ -60,7 +59,7 @@ export function CompoundForm({ title, compounds, detail }: CompoundFormProps) {
   const allowLeaving = useDiscardGuard(formState.isDirty);
 
   async function saveNewCompound(fields: CompoundFields) {
-    const activeCompoundCount = activeCompounds.length;
+    const activeCompoundCount = compounds.filter(({ isArchived }) => !isArchived).length;
     if (!requireAccess({ action: 'activateCompound', activeCompoundCount })) return;
     const { id } = await createCompound(fields).unwrap();
     allowLeaving();
@@ -93,7 +92,7 @@ export function CompoundForm({ title, compounds, detail }: CompoundFormProps) {
           {failureMessage && <Notice tone="danger" message={failureMessage} />}
           <Button
             label={detail ? 'Save compound' : 'Save and set schedule'}
-            isLoading={formState.isSubmitting}
+            isLoading={isCreating || isUpdating}
             onPress={submitForm}
           />
         </>
@@ -103,6 +102,7 @@ export function CompoundForm({ title, compounds, detail }: CompoundFormProps) {
         control={control}
         name="name"
         label="Name"
+        autoFocus={!detail}
         autoCapitalize="words"
         autoCorrect={false}
       />

@@ -43,7 +43,7 @@ export function PlannedSteps({ detail, isEditable }: PlannedStepsProps) {
         <ListRow
           icon={Plus}
           title="Plan a step"
-          description="A new dose or pattern from a later date"
+          description="A change from a later date"
           onPress={() => openEditor({ isNewStep: true })}
         />
       )}

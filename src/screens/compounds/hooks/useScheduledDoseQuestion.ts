@@ -21,6 +21,7 @@ export function useScheduledDoseQuestion() {
     const changesUnit = unit !== compound.unit;
     const canChangeSchedule =
       !currentVersion.isPaused &&
+      currentVersion.effectiveDate <= today &&
       defaultDoseMicros !== compound.defaultDoseMicros &&
       defaultDoseMicros !== currentVersion.doseMicros;
     if (!canChangeSchedule && !changesUnit) return false;

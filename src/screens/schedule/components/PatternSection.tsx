@@ -1,6 +1,7 @@
 import { ListSection } from '@/components/list/ListSection';
 import type { DoseUnit } from '@/domain/compound/compound';
 import { MAX_INTERVAL_DAYS, MAX_RUN_DAYS } from '@/domain/limits';
+import type { LocalDate } from '@/domain/time/localDate';
 
 import { useScheduleFields } from '../hooks/useScheduleForm';
 import { DateRow } from './DateRow';
@@ -8,9 +9,9 @@ import { NumberRow } from './NumberRow';
 import { WeekdayPicker } from './WeekdayPicker';
 
 /** The days of the selected type, its dates and the dose. */
-export function PatternSection({ unit }: { unit: DoseUnit }) {
+export function PatternSection({ unit, startDate }: { unit: DoseUnit; startDate: LocalDate }) {
   const { values, errors, changeValues } = useScheduleFields();
-  const { type, startDate, endDate } = values;
+  const { type, endDate } = values;
   const clearEndDate = { label: 'Remove end date', onPress: () => changeValues({ endDate: null }) };
   return (
     <ListSection>

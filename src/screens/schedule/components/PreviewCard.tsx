@@ -13,9 +13,17 @@ import { formatCount, formatList, joinDetails } from '@/lib/formatText';
 import { useTodayDate } from '@/store/hooks';
 
 function PreviewGrid({ days }: Pick<SchedulePreview, 'days'>) {
+  const doseDates = days.flatMap(({ date, doseCount }) =>
+    doseCount > 0 ? formatDatePattern(date, 'EEEE d MMMM') : [],
+  );
   const weeks = [days.slice(0, 7), days.slice(7)];
   return (
-    <View aria-hidden className="gap-1">
+    <View
+      accessible
+      role="img"
+      aria-label={`Dose days: ${formatList(doseDates) || 'none'}`}
+      className="gap-1"
+    >
       <View className="flex-row gap-1">
         {days.slice(0, 7).map(({ date }) => (
           <Text key={date} variant="overline" className="flex-1 text-center">
@@ -84,11 +92,12 @@ export function PreviewCard({ edit, laterSteps, lastTakenLog }: PreviewCardProps
         <Text variant="secondary">{joinDetails(period, formatCount(doseCount, 'dose'))}</Text>
       </View>
       <PreviewGrid days={days} />
-      {nextDate ? (
+      {nextDates.some((date) => !days.some((day) => day.date === date)) && (
         <Text variant="secondary">
           {`Coming up: ${formatList(nextDates.map((date) => formatMediumDate(date, today)))}`}
         </Text>
-      ) : (
+      )}
+      {!nextDate && (
         <Text variant="secondary" tone="warning">
           These dates are over, so no dose is coming up. Check when the schedule starts and ends.
         </Text>

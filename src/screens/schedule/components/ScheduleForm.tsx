@@ -8,7 +8,11 @@ import { Notice } from '@/components/Notice';
 import { useDialogs } from '@/components/overlays/DialogProvider';
 import { useToasts } from '@/components/overlays/ToastProvider';
 import { listStepsAfterEdit, type ScheduleStep } from '@/domain/schedule/carryEdit';
-import { getEditorStart, type EditorTarget } from '@/domain/schedule/editorDefaults';
+import {
+  anchorChangedCycle,
+  getEditorStart,
+  type EditorTarget,
+} from '@/domain/schedule/editorDefaults';
 import { toScheduleFormValues } from '@/domain/schedule/scheduleForm';
 import { getVersionInForce } from '@/domain/schedule/timeline';
 import { Page } from '@/layouts/Page.layout';
@@ -44,8 +48,9 @@ export function ScheduleForm({ detail, target }: { detail: CompoundDetail; targe
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
   const isFirstSchedule = timeline.length === 0;
+  const saved = isFirstSchedule ? null : start.definition;
   const effectiveDate = values.effectiveDate ?? today;
-  const edit = output && { effectiveDate, definition: output.definition };
+  const edit = output && anchorChangedCycle({ ...output, effectiveDate }, saved);
   const listLaterSteps = (step: ScheduleStep) =>
     listStepsAfterEdit(timeline, step).filter((later) => later.effectiveDate !== target.stepDate);
   const laterSteps = edit ? listLaterSteps(edit) : [];
@@ -56,17 +61,19 @@ export function ScheduleForm({ detail, target }: { detail: CompoundDetail; targe
     if (steps.length === 0 || previousDoseMicros === step.definition.doseMicros) return true;
     return confirm({
       title: 'Keep the planned steps?',
-      message: `After this change come ${formatList(steps.map((later) => describeStep(later, compound.unit)))}.`,
+      message: `After this change, the schedule moves to ${formatList(steps.map((later) => describeStep(later, compound.unit)))}.`,
       confirmLabel: 'Save and keep them',
       cancelLabel: 'Keep editing',
     });
   }
 
   const submitForm = form.handleSubmit(async (input) => {
-    if (!(await confirmLaterSteps({ ...input, effectiveDate }))) return;
+    const step = anchorChangedCycle({ ...input, effectiveDate }, saved);
+    if (!(await confirmLaterSteps(step))) return;
     const { data: version } = await saveSchedule({
-      ...input,
       compoundId: compound.id,
+      definition: step.definition,
+      effectiveDate: input.effectiveDate,
       replacedStepDate: target.stepDate,
     });
     if (!version) return;
@@ -98,15 +105,18 @@ export function ScheduleForm({ detail, target }: { detail: CompoundDetail; targe
         }
       >
         {isStep && <EffectiveDateSection />}
-        <TypePicker saved={isFirstSchedule ? null : start.definition} />
-        <PatternSection unit={compound.unit} />
+        <TypePicker saved={saved} />
+        <PatternSection
+          unit={compound.unit}
+          startDate={edit?.definition.startDate ?? values.startDate}
+        />
         <SlotSection />
-        {!isStep && !isFirstSchedule && <EffectiveDateSection />}
         {edit && <PreviewCard edit={edit} laterSteps={laterSteps} lastTakenLog={lastTakenLog} />}
+        {!isStep && !isFirstSchedule && <EffectiveDateSection />}
         {laterSteps.length > 0 && (
           <ListSection
             title="Planned steps"
-            footer="New days and times carry into these steps. A step with its own dose keeps it."
+            footer="Your edit carries into these steps, except where a step sets its own dose, days or times."
           >
             {laterSteps.map((step) => (
               <PlannedStepRow key={step.effectiveDate} compound={compound} step={step} />
