@@ -13,6 +13,36 @@ import { tombstones } from './schema/tombstones';
 // SQLite accepts 32,766 parameters per statement, and a table has far fewer than 64 columns.
 const ROWS_PER_STATEMENT = 500;
 
+function listColumnValues(table: SQLiteTable, rows: readonly Record<string, unknown>[]) {
+  return Object.entries(getTableColumns(table)).map(([key, column]) => {
+    const values = rows.map((row) => {
+      const value = row[key] ?? null;
+      return value === null ? null : (column.mapToDriverValue(value) as SqlValue);
+    });
+    const isConstant = rows.length > 1 && values.every((value) => value === values[0]);
+    return { name: `"${column.name}"`, values, isConstant };
+  });
+}
+
+/** Binding takes most of the time, so a column with one value throughout is bound only once. */
+function insertChunk(db: Database, table: SQLiteTable, rows: readonly Record<string, unknown>[]) {
+  const columns = listColumnValues(table, rows);
+  // The first column is always bound per row, since VALUES needs at least one.
+  const constantColumns = columns.slice(1).filter(({ isConstant }) => isConstant);
+  const varyingColumns = columns.filter((column) => !constantColumns.includes(column));
+  const params = constantColumns.map(({ values }) => values[0] ?? null);
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += 1) {
+    for (const { values } of varyingColumns) params.push(values[rowIndex] ?? null);
+  }
+  const columnNames = [...constantColumns, ...varyingColumns].map(({ name }) => name);
+  const rowPlaceholder = `(${varyingColumns.map(() => '?').join(',')})`;
+  // Without a WHERE clause, SQLite reads ON CONFLICT as a join condition.
+  const source = `INSERT INTO "${getTableName(table)}" (${columnNames.join(',')})
+    SELECT ${'?,'.repeat(constantColumns.length)} * FROM (VALUES ${rows.map(() => rowPlaceholder).join(',')})
+    WHERE true ON CONFLICT DO NOTHING`;
+  return db.executeSql(source, params).changeCount;
+}
+
 /**
  * Inserts `rows` as given, atomically, and returns the number inserted. A row whose primary key
  * exists is skipped, never overwritten. An omitted column is stored as NULL.
@@ -24,27 +54,11 @@ export function bulkInsert<Table extends SQLiteTable>(
   table: Table,
   rows: readonly Table['$inferInsert'][],
 ): number {
-  const columns = Object.entries(getTableColumns(table));
-  const columnNames = columns.map(([, column]) => `"${column.name}"`).join(',');
-  const rowPlaceholder = `(${columns.map(() => '?').join(',')})`;
-
-  function insertChunk(chunk: readonly Record<string, unknown>[]): number {
-    const params: SqlValue[] = [];
-    for (const row of chunk) {
-      for (const [key, column] of columns) {
-        const value = row[key] ?? null;
-        params.push(value === null ? null : (column.mapToDriverValue(value) as SqlValue));
-      }
-    }
-    const placeholders = chunk.map(() => rowPlaceholder).join(',');
-    return db.executeSql(
-      `INSERT INTO "${getTableName(table)}" (${columnNames}) VALUES ${placeholders} ON CONFLICT DO NOTHING`,
-      params,
-    ).changeCount;
-  }
-
   return runInTransaction(db, () =>
-    splitIntoChunks(rows, ROWS_PER_STATEMENT).reduce((sum, chunk) => sum + insertChunk(chunk), 0),
+    splitIntoChunks(rows, ROWS_PER_STATEMENT).reduce(
+      (sum, chunk) => sum + insertChunk(db, table, chunk),
+      0,
+    ),
   );
 }
 

@@ -16,7 +16,7 @@ import type { ServiceContext } from './context';
 import { describeError } from './describeError';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
-const BATCH_SIZE = 2_000;
+const BATCH_SIZE = 5_000;
 
 export interface ImportProgress {
   savedCount: number;

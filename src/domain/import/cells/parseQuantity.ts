@@ -9,7 +9,7 @@ export interface Quantity {
 
 const PLAIN_NUMBER_PATTERN = /^\d+(\.\d\d?)?$/;
 const QUANTITY_PATTERN =
-  /^([+-]?(?:\d{1,3}(?:[ '’]\d{3})+)?[\d.,]*)(?:e([+-]?\d+))? ?([^\d.,].*)?$/i;
+  /^([+-]?(?:\d{1,3}(?:[ '’]\d{3})+)?[\d.,]*)(?:e([+-]?\d+))? ?([^\d\s.,].*)?$/i;
 
 /** Returns null for invalid text. `getSeparator` is called only when the separator matters. */
 export function parseQuantity(text: string, getSeparator: () => DecimalSeparator): Quantity | null {

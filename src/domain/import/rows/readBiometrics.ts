@@ -98,7 +98,7 @@ export function readTypedBiometric(row: RowReader): BiometricRecord | null {
   const type =
     matchBiometricType(row.requireCell('biometricType')) ??
     row.rejectCell('biometricType', 'is not weight, glucose, bp or note');
-  if (type === 'note') return readNoteColumn(row, isFilled(row, 'note') ? 'note' : 'value');
+  if (type === 'note') return readNoteColumn(row, row.getCell('note') ? 'note' : 'value');
   const field = type === 'bp' && isFilled(row, 'systolic') ? 'systolic' : 'value';
   const unitCell = row.hasColumn('unit') ? row.getCell('unit') : undefined;
   return toRecord(row, {
