@@ -59,6 +59,11 @@ export default [
       await page.getByText(/entries imported/).waitFor();
     },
   },
-  { name: 'data-report', data: 'stack', isMain: true, prepare: (page) => navigateTo(page, 'Report') },
+  {
+    name: 'data-report',
+    data: 'stack',
+    isMain: true,
+    prepare: (page) => navigateTo(page, 'Report'),
+  },
   { name: 'data-report-empty', prepare: (page) => navigateTo(page, 'Report') },
 ] satisfies Scene[];

@@ -6,6 +6,7 @@ import { ListSection } from '@/components/list/ListSection';
 import { Page } from '@/layouts/Page.layout';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { BackupSections } from '../backup/components/BackupSections';
 import { ExportSection } from './components/ExportSection';
 import { SamplePackRow } from './components/SamplePackRow';
 
@@ -30,6 +31,7 @@ export function DataScreen({ navigation }: ScreenProps<'Data'>) {
         <SamplePackRow />
       </ListSection>
       <ExportSection />
+      <BackupSections />
     </Page>
   );
 }
