@@ -23,7 +23,7 @@ export default [
     height: 1200,
     prepare: async (page) => {
       await pressButton(page, /^Testosterone, taken/);
-      await chooseRadio(page, 'Back');
+      await pressButton(page, 'Show the back');
     },
   },
   {

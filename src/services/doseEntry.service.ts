@@ -50,11 +50,18 @@ function listVialOptions({ db }: ServiceContext, compoundId: string, log: DoseLo
   return [...inStockVials, ...selectVials(db, drawnVialIds)];
 }
 
-function listManualOptions(context: ServiceContext, date: LocalDate): DoseOption[] {
+/** A requested compound is listed even when archived, so that its history can be completed. */
+function listManualOptions(
+  context: ServiceContext,
+  date: LocalDate,
+  requestedId?: string,
+): DoseOption[] {
   const lockPeriods = listLockPeriods(context);
   const versionsByCompound = selectVersionsByCompound(context.db, { startDate: date });
   return selectCompounds(context.db)
-    .filter(({ id, isArchived }) => !isArchived && !isLocked(lockPeriods, id))
+    .filter(
+      ({ id, isArchived }) => id === requestedId || (!isArchived && !isLocked(lockPeriods, id)),
+    )
     .map((compound) => {
       // After a planned step, the schedule's dose is more current than the compound's default.
       const version = getVersionInForce(versionsByCompound.get(compound.id) ?? [], date);
@@ -70,7 +77,7 @@ function listManualOptions(context: ServiceContext, date: LocalDate): DoseOption
 export function getDoseEntry(context: ServiceContext, target: DoseTarget): DoseEntry {
   if (target.type === 'manual') {
     const date = target.date ?? toLocalDate(context.clock.getNow());
-    return { options: listManualOptions(context, date), dose: null, log: null };
+    return { options: listManualOptions(context, date, target.compoundId), dose: null, log: null };
   }
   const buildEntry = (
     { compoundId, amountMicros }: Pick<DoseLog, 'compoundId' | 'amountMicros'>,

@@ -30,17 +30,19 @@ const getAlertDate = (instant: IsoInstant) => toLocalDate(new Date(instant));
 const getDailyInstant = (date: LocalDate) => toInstant(date, DAILY_ALERT_TIME).toISOString();
 
 /** An alert that has fired today is kept, so that stock that dips twice in a day notifies once. */
-function updateFirstAlerts(context: ServiceContext, lowSummaries: StockSummary[]) {
+function updateFirstAlerts(context: ServiceContext, alertedSummaries: StockSummary[]) {
   const now = context.clock.getNow();
+  const promptInstant = new Date(now.getTime() + FIRST_ALERT_DELAY_MS).toISOString();
   const previousAlerts = storedFirstAlerts.read(context);
   const firstAlerts = Object.fromEntries(
     Object.entries(previousAlerts).filter(
       ([, instant]) => instant <= now.toISOString() && getAlertDate(instant) === toLocalDate(now),
     ),
   );
-  for (const { compound } of lowSummaries) {
-    firstAlerts[compound.id] =
-      previousAlerts[compound.id] ?? new Date(now.getTime() + FIRST_ALERT_DELAY_MS).toISOString();
+  for (const { compound, comingLowDate } of alertedSummaries) {
+    const previousInstant = previousAlerts[compound.id] ?? promptInstant;
+    const lowInstant = previousInstant < promptInstant ? previousInstant : promptInstant;
+    firstAlerts[compound.id] = comingLowDate ? getDailyInstant(comingLowDate) : lowInstant;
   }
   storedFirstAlerts.write(context, firstAlerts);
   return firstAlerts;
@@ -58,12 +60,14 @@ function planLowStockAlerts(
   summaries: StockSummary[],
   showsNames: boolean,
 ): StockNotification[] {
-  const lowSummaries = summaries.filter((s) => s.isLow && isStillTaken(context, s));
-  const firstAlerts = updateFirstAlerts(context, lowSummaries);
+  const alertedSummaries = summaries.filter(
+    (summary) => (summary.isLow || summary.comingLowDate) && isStillTaken(context, summary),
+  );
+  const firstAlerts = updateFirstAlerts(context, alertedSummaries);
   const today = toLocalDate(context.clock.getNow());
   const dates = listDates({ startDate: today, endDate: addDays(today, DAILY_ALERT_DAYS) });
 
-  const alerts = lowSummaries.flatMap(({ compound }) => {
+  const alerts = alertedSummaries.flatMap(({ compound }) => {
     const firstInstant = firstAlerts[compound.id] as IsoInstant;
     const laterDates = dates.filter((date) => date > getAlertDate(firstInstant));
     const instants = [firstInstant, ...laterDates.map(getDailyInstant)];

@@ -1,3 +1,5 @@
+import { z } from 'zod/v3';
+
 import { selectCompound } from '@/db/queries/compound.queries';
 import { selectCompoundVials, selectLedgers, selectVial } from '@/db/queries/vial.queries';
 import { deleteRecord, insertRecord, updateRecord } from '@/db/records';
@@ -71,7 +73,7 @@ export interface AddVialsInput extends VialFields {
 export function addVials(context: ServiceContext, input: AddVialsInput): string[] {
   assertFeatureAllowed(context, 'inventory');
   const fields = parseVialFields(context, input);
-  const vialCount = parseInput(vialCountSchema, input.vialCount ?? 1);
+  const { vialCount } = parseInput(z.object({ vialCount: vialCountSchema.default(1) }), input);
   return runInTransaction(context.db, () => {
     const compoundId = selectCompound(context.db, input.compoundId).id;
     const createdAt = context.clock.getNow().toISOString();

@@ -1,14 +1,5 @@
 import { getCountFromDoseOffer } from '@/services/countFromDose.service';
-import {
-  deleteDoseLog,
-  logDose,
-  restoreDoseLog,
-  updateDoseLog,
-  type DoseChanges,
-  type LogDoseInput,
-  type LogDoseResult,
-  type SavedDose,
-} from '@/services/dose.service';
+import { deleteDoseLog, logDose, restoreDoseLog, updateDoseLog } from '@/services/dose.service';
 import { getDoseEntry, getNearbyDose } from '@/services/doseEntry.service';
 
 import { api, callService } from './api';
@@ -24,11 +15,11 @@ export const doseApi = api.injectEndpoints({
       queryFn: callService(getCountFromDoseOffer),
       keepUnusedDataFor: 0,
     }),
-    logDose: build.mutation<LogDoseResult, LogDoseInput>({
+    logDose: build.mutation({
       queryFn: callService(logDose),
       invalidatesTags: DOSE_TAGS,
     }),
-    updateDoseLog: build.mutation<SavedDose, DoseChanges & { id: string }>({
+    updateDoseLog: build.mutation({
       queryFn: callService(updateDoseLog),
       invalidatesTags: DOSE_TAGS,
     }),

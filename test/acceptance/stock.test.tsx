@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/domain/time/durations';
 import type { AddVialsInput } from '@/services/vial.service';
 
+import { waitForPendingRequests } from '../support/notificationHelpers';
 import { navigateTo, press, renderApp } from '../support/renderApp';
 import { seedCompound, seedVersion } from '../support/scheduleBuilders';
 import { seedVial } from '../support/stockBuilders';
@@ -46,8 +47,8 @@ it('acceptance check 6: crossing the threshold shows the badge and sends a notif
   expect(screen.getByText('Low stock')).toBeTruthy();
 
   const expectedRequest = expect.objectContaining({ title: 'Stock is running low' });
-  await waitFor(async () =>
-    expect(await notifications.listPending()).toContainEqual(expectedRequest),
+  await waitForPendingRequests(context, (requests) =>
+    expect(requests).toContainEqual(expectedRequest),
   );
   context.clock.advance(MINUTE_MS);
   expect(await notifications.listPresented()).toEqual([expectedRequest]);

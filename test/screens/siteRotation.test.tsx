@@ -15,7 +15,7 @@ async function renderRotation() {
 
 it('adds a site on the back of the map to the rotation', async () => {
   const { listRotationNames } = await renderRotation();
-  await press('Back', 'radio');
+  await press('Show the back');
   await press('Left glute. Not used yet', 'checkbox');
   expect(listRotationNames()).toContain('Left glute');
   expect(screen.getByText('7 sites in rotation')).toBeTruthy();

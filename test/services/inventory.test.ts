@@ -134,7 +134,7 @@ describe('vials', () => {
 
   it.each([
     ['totalMicros', { totalMicros: 0 }],
-    ['', { vialCount: 51 }],
+    ['vialCount', { vialCount: 51 }],
     ['openedDate', { openedDate: '2027-01-09' }],
   ])('refuses an invalid field %s: %j', (field, overrides) => {
     expect(() => seedVial(context, compoundId, 5, overrides)).toThrow(

@@ -74,6 +74,14 @@ it.each([false, true])('names the compound only when names are shown: %s', (show
   expect(new Set(nameFlags)).toEqual(new Set([showsNames]));
 });
 
+it('schedules the alert ahead when a distant dose is only half covered', () => {
+  seedVersion(context, compoundId, { type: 'everyN', everyN: 84, startDate: '2027-03-29' });
+  seedVial(context, compoundId, 0.5);
+  expect(listLocalTimes()).toEqual(['2027-03-22 10:00']);
+  context.clock.setNow('2027-03-22T11:00:00');
+  expect(listLocalTimes()[0]).toBe('2027-03-23 10:00');
+});
+
 it('warns a week before a vial expires and on the day', () => {
   seedVersion(context, compoundId);
   seedVial(context, compoundId, 60, { expiryDate: '2027-01-20' });

@@ -68,8 +68,8 @@ function listPreviousSources(
   const keptDeductions = previousLog.deductions.filter(({ vialId }) => {
     const vial = stock.ledgers.get(vialId)?.vial;
     if (!vial) return false;
-    const openedVial = vial.openedDate === null && vial.firstUsedDate === previousLog.localDate;
-    const earliestDate = openedVial ? getAddedDate(vial) : (vial.firstUsedDate ?? '');
+    const isOpeningLog = vial.openedDate === null && vial.firstUsedDate === previousLog.localDate;
+    const earliestDate = isOpeningLog ? getAddedDate(vial) : (vial.firstUsedDate ?? '');
     return dose.localDate >= previousLog.localDate || dose.localDate >= earliestDate;
   });
   // Only the last vial can give more than before; the earlier ones had run out at that time.

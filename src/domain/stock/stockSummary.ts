@@ -1,6 +1,6 @@
 import { compareText } from '../compareText';
 import type { Compound } from '../compound/compound';
-import { countDaysBetween, type LocalDate } from '../time/localDate';
+import { addDays, countDaysBetween, type LocalDate } from '../time/localDate';
 import { forecastStock, type StockForecast, type UpcomingDose } from './forecastStock';
 import type { Vial } from './vial';
 import { listDrawQueue, sortByDrawOrder, type CompoundVials } from './vialOrder';
@@ -22,6 +22,8 @@ export interface StockSummary {
   lowThresholdMicros: number;
   forecast: StockForecast;
   isLow: boolean;
+  /** When stock that cannot cover the next dose will turn low, without any further log. */
+  comingLowDate: LocalDate | null;
   /** The vials that are forecast to hold stock past their expiry date, earliest first. */
   expiringVials: DatedVial[];
   /** The first of `expiringVials`, from 30 days before its expiry date. */
@@ -53,6 +55,8 @@ export function summarizeStock(options: SummaryOptions): StockSummary | null {
   const isLowByDays =
     forecast.type === 'runsOut' &&
     Math.min(forecast.daysLeft, countDaysBetween(today, forecast.shortfallDate)) <= leadDays;
+  const isLow = remainingMicros <= newestVial.lowThresholdMicros || isLowByDays;
+  const isNextDoseShort = forecast.type === 'runsOut' && forecast.doseCount === 0;
   const expiringVials = inStockVials
     .filter((vial): vial is DatedVial => vial.expiryDate !== null)
     .filter(({ id }) => !forecast.usedUpVialIds.includes(id))
@@ -66,7 +70,8 @@ export function summarizeStock(options: SummaryOptions): StockSummary | null {
     remainingMicros,
     lowThresholdMicros: newestVial.lowThresholdMicros,
     forecast,
-    isLow: remainingMicros <= newestVial.lowThresholdMicros || isLowByDays,
+    isLow,
+    comingLowDate: !isLow && isNextDoseShort ? addDays(forecast.shortfallDate, -leadDays) : null,
     expiringVials,
     expiryWarningVial:
       expiringVials.find((vial) => countDaysBetween(today, vial.expiryDate) <= EXPIRY_BADGE_DAYS) ??

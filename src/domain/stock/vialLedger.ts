@@ -1,4 +1,5 @@
 import { compareText } from '../compareText';
+import type { LocalDate } from '../time/localDate';
 import type { IsoInstant } from '../time/wallClock';
 import type { LoggedDeduction, Vial, VialBalance, VialEvent, VialRecord } from './vial';
 
@@ -12,7 +13,7 @@ export interface VialLedger<Subject extends VialRecord = Vial> {
 export type VialMovement = {
   id: string;
   occurredAt: IsoInstant;
-  localDate: string;
+  localDate: LocalDate;
   /** The vial's balance after this movement. */
   balanceMicros: number;
   /** Negative when stock left the vial. */

@@ -148,10 +148,10 @@ export function DoseEditorSheet({ target, entry, initialOption }: DoseEditorProp
           onChange={(value) => form.setValue('site', value, { shouldDirty: true })}
         />
       )}
+      <FormTextField control={control} name="note" label="Note" placeholder="Optional" multiline />
       {isTaken && vials.length > 0 && (
         <VialField control={control} vials={vials} unit={compound.unit} log={log} />
       )}
-      <FormTextField control={control} name="note" label="Note" placeholder="Optional" multiline />
       {log && (
         <>
           <ListSection>

@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { Icon } from '@/components/Icon';
-import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Site, SiteRotation } from '@/domain/site/site';
@@ -13,11 +13,6 @@ import { useAdapters } from '@/store/hooks';
 
 import { BodyFigure, FIGURE_HEIGHT, FIGURE_WIDTH, type BodyView } from './BodyFigure';
 import { getSitePosition, SITE_TARGET_SIZE } from './sitePositions';
-
-const VIEW_OPTIONS = [
-  { value: 'front', label: 'Front' },
-  { value: 'back', label: 'Back' },
-] as const;
 
 interface MarkerProps {
   site: Site;
@@ -81,6 +76,7 @@ export function BodyMap(props: BodyMapProps) {
   const { rotation, view, onChangeView, role, selectedName, onPressSite } = props;
   const { clock, haptics } = useAdapters();
   const now = clock.getNow();
+  const otherView = view === 'front' ? 'back' : 'front';
 
   function renderTarget(site: Site) {
     const position = getSitePosition(site.name);
@@ -110,7 +106,7 @@ export function BodyMap(props: BodyMapProps) {
   }
 
   return (
-    <View className="items-center gap-2">
+    <View className="items-center">
       <View style={{ width: FIGURE_WIDTH, height: FIGURE_HEIGHT }}>
         <BodyFigure view={view} />
         {rotation.sites.map(renderTarget)}
@@ -121,14 +117,19 @@ export function BodyMap(props: BodyMapProps) {
           Your right
         </Text>
       </View>
-      <View className="w-48">
-        <SegmentedControl
-          label="Side of the body"
-          options={VIEW_OPTIONS}
-          value={view}
-          onChange={onChangeView}
-        />
-      </View>
+      <Text variant="overline" maxFontSizeMultiplier={1.3} className="absolute bottom-3.5 left-1">
+        {view === 'front' ? 'Front view' : 'Back view'}
+      </Text>
+      <Touchable
+        aria-label={`Show the ${otherView}`}
+        onPress={() => onChangeView(otherView)}
+        className="absolute right-0 bottom-0 h-11 flex-row items-center gap-1 rounded-full bg-accent-tint px-2.5"
+      >
+        <Icon icon={RefreshCw} color="accent" size={14} />
+        <Text variant="label" tone="accent" maxFontSizeMultiplier={1.2}>
+          {otherView === 'front' ? 'Front' : 'Back'}
+        </Text>
+      </Touchable>
     </View>
   );
 }

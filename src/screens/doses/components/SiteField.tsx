@@ -32,10 +32,11 @@ function SitePicker({ rotation, value, onChange }: SiteFieldProps & { rotation: 
   const selectedSite = sites.find(({ name }) => name === value);
   const toggleSite = (name: string) => onChange(name === value ? null : name);
 
-  // A log can name a site that has since been deleted.
+  // A log can name a site that has since left the rotation or been deleted.
+  const [initialName] = useState(value);
   const chipNames = new Set([
-    ...sites.filter(({ isCustom }) => isCustom).map(({ name }) => name),
-    ...(value !== null && !selectedSite ? [value] : []),
+    ...sites.filter((site) => site.isCustom && site.isInRotation).map(({ name }) => name),
+    ...(initialName !== null && !getSitePosition(initialName) ? [initialName] : []),
   ]);
   const details =
     value === null

@@ -1,12 +1,12 @@
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Scale from 'lucide-react-native/icons/scale';
-import Syringe from 'lucide-react-native/icons/syringe';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { CompoundBadge } from '@/components/CompoundBadge';
 import { ListRow } from '@/components/list/ListRow';
 import { ListSection } from '@/components/list/ListSection';
 import { Text } from '@/components/Text';
@@ -21,7 +21,7 @@ import { useFormatter, useTodayDate } from '@/store/hooks';
 const PAGE_SIZE = 30;
 
 const MOVEMENT_KINDS = {
-  dose: { title: 'Dose', icon: Syringe },
+  dose: { title: 'Dose' },
   activated: { title: 'Put in use', icon: PackageOpen },
   corrected: { title: 'Corrected', icon: Scale },
   discarded: { title: 'Discarded', icon: Trash2 },
@@ -59,7 +59,8 @@ export function MovementList({ vial, compound, movements }: MovementListProps) {
         <ListRow
           key={id}
           {...MOVEMENT_KINDS[type]}
-          iconColor={type === 'dose' ? `compound-${compound.color}` : 'muted'}
+          iconColor="muted"
+          leading={type === 'dose' ? <CompoundBadge compound={compound} /> : undefined}
           description={formatRelativeDate(localDate, today)}
           trailing={renderChange(changeMicros, balanceMicros)}
           onPress={type === 'dose' ? () => openDoseSheet({ type: 'log', logId: id }) : undefined}

@@ -50,7 +50,6 @@ export function VialGauge({ vial, color, height = VIEW_HEIGHT }: VialGaugeProps)
             fill={liquidColor}
           />
         )}
-        <Rect x={9} y={32} width={3} height={22} rx={1.5} fill="white" opacity={0.3} />
         <Rect
           x={11}
           y={1}

@@ -69,9 +69,9 @@ export function useVialActions(vial: Vial, compound: Compound) {
         isDestructive: true,
       });
       if (!isConfirmed) return;
-      const result = await deleteVial(vial.id);
-      if (!result.error) navigation.goBack();
-      reportResult(result, 'Vial deleted');
+      // Leaving first keeps the screen from reporting that its vial no longer exists.
+      navigation.goBack();
+      reportResult(await deleteVial(vial.id), 'Vial deleted');
     },
   };
 }
