@@ -23,6 +23,14 @@ export default [
   { name: 'labs-markers', data: 'stack', isMain: true, prepare: openLabs },
   { name: 'labs-empty', isPaid: true, prepare: openLabs },
   { name: 'labs-locked', prepare: openLabs },
+  {
+    name: 'labs-add',
+    data: 'stack',
+    async prepare(page) {
+      await openLabs(page);
+      await pressButton(page, 'Add lab report');
+    },
+  },
   { name: 'labs-reports', data: 'stack', prepare: openReports },
   {
     name: 'labs-report',
@@ -65,7 +73,7 @@ export default [
   {
     name: 'labs-editor-questions',
     isPaid: true,
-    height: 1200,
+    height: 1480,
     async prepare(page) {
       await navigateTo(page, 'LabReportEditor');
       await fillRow(page, 1, ['Estradiol', '48', 'pg/mL', 'Follicular 19-144; Luteal 56-214']);

@@ -100,6 +100,28 @@ it('speaks the trend and the dose changes', async () => {
   expect(await screen.findByRole('img', { name })).toBeTruthy();
 });
 
+it('stops marking dose changes when None is chosen', async () => {
+  await openWeightDetail((context) => seedVersion(context, seedCompound(context).id));
+  expect(await screen.findByText('Semaglutide dose')).toBeTruthy();
+  await press(/Dose changes/);
+  await press('None', 'radio');
+
+  expect(await screen.findByText('Not marked')).toBeTruthy();
+  expect(screen.queryByText('Semaglutide dose')).toBeNull();
+});
+
+it('lists the day’s entries beside its doses in History', async () => {
+  await renderApp({
+    seed(context) {
+      seedVersion(context, seedCompound(context).id);
+      createBiometric(context, buildWeightInput('2027-01-04', 88.4));
+    },
+  });
+  await press('History', 'tab');
+
+  expect(await screen.findByRole('button', { name: /88\.4 kg/ })).toBeTruthy();
+});
+
 it('updates the list and the chart after an edit', async () => {
   await openWeightDetail();
   await press(/88\.4 kg/);

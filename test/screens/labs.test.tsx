@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listLatestMarkers } from '@/services/labMarkers.service';
 import { createLabReport, listLabReports } from '@/services/labs.service';
@@ -82,10 +82,36 @@ describe('manual entry', () => {
     expect(screen.getByDisplayValue('45')).toBeTruthy();
   });
 
-  it('refuses a report without results', async () => {
+  it('keeps the other rows and their flags when a middle row is removed', async () => {
+    await fillRow(1, 'First', '5', '1-9');
+    await press('Add result');
+    await fillRow(2, 'Second', '0', '1-9');
+    await press('Add result');
+    await fillRow(3, 'Third', '10', '1-9');
+    await press('Remove row 2');
+    expect(screen.getByText('Read as 10, range 1 to 9')).toBeTruthy();
     await press('Save report');
 
+    expect(listLatestMarkers(context).map(({ latestResult }) => latestResult)).toMatchObject([
+      { name: 'First', flag: 'normal' },
+      { name: 'Third', flag: 'high' },
+    ]);
+  });
+
+  it('completes a marker name', async () => {
+    fireEvent(screen.getByLabelText('Marker, row 1'), 'focus', { nativeEvent: {} });
+    await typeText('Marker, row 1', 'hemato');
+    await press('Hematocrit');
+
+    expect(screen.getByDisplayValue('Hematocrit')).toBeTruthy();
+  });
+
+  it('refuses a report without results, until one is entered', async () => {
+    await press('Save report');
     expect(screen.getByText('Add at least one result.')).toBeTruthy();
+
+    await fillRow(1, 'Hematocrit', '45', '');
+    expect(screen.queryByText('Add at least one result.')).toBeNull();
   });
 
   it('keeps the form as typed when the disk is full', async () => {
@@ -101,11 +127,33 @@ describe('manual entry', () => {
   });
 });
 
+it('offers photos and a PDF beside manual entry', async () => {
+  await renderApp({ isPaid: true });
+  await press(/Labs/);
+  await press('Add lab report');
+  expect(screen.getAllByRole('button', { name: /photos|PDF/ })).toHaveLength(3);
+
+  await press(/Enter by hand/);
+  expect(await screen.findByLabelText('Marker, row 1')).toBeTruthy();
+});
+
 it('shows <10 against <14 as normal', async () => {
   await renderApp({ isPaid: true, seed: seedReports });
   await navigateTo('Labs');
 
   expect(await screen.findByText('<10 nmol/L · Normal')).toBeTruthy();
+});
+
+it('searches a long list of markers', async () => {
+  const rows = Array.from({ length: 12 }, (_, index) => buildLabRow(`Analyte ${index}`, '1'));
+  await renderApp({
+    isPaid: true,
+    seed: (context) => createLabReport(context, buildLabReport('2026-12-01', rows)),
+  });
+  await navigateTo('Labs');
+  await typeText('Search markers', 'analyte 7');
+
+  expect(screen.getAllByRole('button', { name: /Analyte/ })).toHaveLength(1);
 });
 
 it('recomputes the flag when a report is edited', async () => {

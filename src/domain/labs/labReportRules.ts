@@ -42,7 +42,7 @@ export const EMPTY_LAB_ROW: LabRowValues = {
   printedFlag: null,
 };
 
-function isBlankRow({ name, valueText, unit, rangeText }: LabRowValues): boolean {
+export function isBlankRow({ name, valueText, unit, rangeText }: LabRowValues): boolean {
   return !(name || valueText || unit || rangeText);
 }
 
@@ -112,9 +112,9 @@ export function createLabReportFormSchema(today: LocalDate, localeSeparator: Dec
         .refine((rows) => !rows.every(isBlankRow), 'Add at least one result.'),
     })
     .transform((values, context) => {
-      const { separator } = resolveDecimalSeparator(values, localeSeparator);
+      const { separator, ambiguousNumber } = resolveDecimalSeparator(values, localeSeparator);
       if (separator === null) {
-        const message = 'Choose how to read this number.';
+        const message = `Choose what ${ambiguousNumber} means, below the results.`;
         context.addIssue({ code: 'custom', path: ['decimalSeparator'], message });
         return z.NEVER;
       }

@@ -1,10 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
+import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 
 import { useFeatureAccess } from '@/components/billing/useFeatureAccess';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FigureRow } from '@/components/FigureRow';
+import { ListRow } from '@/components/list/ListRow';
 import { ListSection } from '@/components/list/ListSection';
 import { useDialogs } from '@/components/overlays/DialogProvider';
 import { useToasts } from '@/components/overlays/ToastProvider';
@@ -94,9 +96,18 @@ export function LabReportScreen({ route, navigation }: ScreenProps<'LabReport'>)
       }
     >
       <QueryContent query={query}>
-        {({ markers, source, decimalSeparator }) => (
+        {({ markers, filePaths, source, decimalSeparator }) => (
           <>
             <FlagCountCard markers={markers} />
+            {filePaths.length > 0 && (
+              <ListSection>
+                <ListRow
+                  icon={FileText}
+                  title="View original"
+                  onPress={() => navigation.navigate('LabOriginal', { reportId })}
+                />
+              </ListSection>
+            )}
             <ListSection footer={SOURCE_DESCRIPTIONS[source]}>
               {markers.map((marker) => (
                 <MarkerRow

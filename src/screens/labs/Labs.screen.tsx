@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import TestTubes from 'lucide-react-native/icons/test-tubes';
 import { useState } from 'react';
 
@@ -7,11 +6,13 @@ import { LockedNotice } from '@/components/billing/LockedNotice';
 import { useFeatureAccess } from '@/components/billing/useFeatureAccess';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { useOpenSheet } from '@/components/overlays/SheetHost';
 import { QueryContent } from '@/components/QueryContent';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Page } from '@/layouts/Page.layout';
 import { useListLatestMarkersQuery } from '@/store/labs.api';
 
+import { AddLabReportSheet } from './AddLabReport.sheet';
 import { MarkerList } from './components/MarkerList';
 import { ReportList } from './components/ReportList';
 
@@ -23,13 +24,13 @@ const VIEW_OPTIONS = [
 export function LabsScreen() {
   const query = useListLatestMarkersQuery();
   const { isAllowed, requireAccess } = useFeatureAccess();
-  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
   const [view, setView] = useState<'markers' | 'reports'>('markers');
   const isPaid = isAllowed('labs');
   const addButton = (
     <Button
       label="Add lab report"
-      onPress={() => requireAccess('labs') && navigation.navigate('LabReportEditor')}
+      onPress={() => requireAccess('labs') && openSheet(<AddLabReportSheet />)}
     />
   );
 

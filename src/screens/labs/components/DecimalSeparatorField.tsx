@@ -1,7 +1,6 @@
 import { useController } from 'react-hook-form';
 
 import { Card } from '@/components/Card';
-import { FieldError } from '@/components/form/FieldError';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import type { DecimalSeparator } from '@/domain/amount/parseDecimal';
@@ -24,10 +23,7 @@ export function DecimalSeparatorField({
   ambiguousNumber,
 }: DecimalSeparatorFieldProps) {
   const { formatNumberInput } = useFormatter();
-  const {
-    field,
-    formState: { isSubmitted },
-  } = useController({ control, name: 'decimalSeparator' });
+  const { field } = useController({ control, name: 'decimalSeparator' });
   const question = `What does ${ambiguousNumber} mean on this report?`;
   const options = (['.', ','] as const).map((value) => {
     const reading = parseLabNumber(ambiguousNumber, value) ?? 0;
@@ -44,9 +40,6 @@ export function DecimalSeparatorField({
         options={options}
         value={separator}
         onChange={field.onChange}
-      />
-      <FieldError
-        message={separator === null && isSubmitted ? 'Choose one to save the report.' : undefined}
       />
     </Card>
   );

@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 
 import { useFeatureAccess } from '@/components/billing/useFeatureAccess';
@@ -12,6 +12,7 @@ import { SectionTitle } from '@/components/SectionTitle';
 import {
   createLabReportFormSchema,
   EMPTY_LAB_ROW,
+  isBlankRow,
   resolveDecimalSeparator,
   type LabReportFormValues,
   type LabReportInput,
@@ -53,16 +54,22 @@ export function LabReportForm({
   const localeSeparator = useLocaleSettings().decimalSeparator;
   const { requireAccess } = useFeatureAccess();
   const { showToast } = useToasts();
-  const { control, formState, getValues, handleSubmit, setError, setValue } = useForm({
+  const { control, clearErrors, formState, getValues, handleSubmit, setError, setValue } = useForm({
     resolver: standardSchemaResolver(createLabReportFormSchema(today, localeSeparator)),
     defaultValues: initialValues,
   });
   const { fields, append, insert, remove } = useFieldArray({ control, name: 'rows' });
   // `compute` renders the form again only when its result changes, not on every keystroke.
-  const { separator, ambiguousNumber } = useWatch({
+  const { separator, ambiguousNumber, hasResults } = useWatch({
     control,
-    compute: (values: LabReportFormValues) => resolveDecimalSeparator(values, localeSeparator),
+    compute: (values: LabReportFormValues) => ({
+      ...resolveDecimalSeparator(values, localeSeparator),
+      hasResults: !values.rows.every(isBlankRow),
+    }),
   });
+  // An edit validates only its own field, which would leave these form-level errors on screen.
+  useEffect(() => clearErrors('rows'), [hasResults, clearErrors]);
+  useEffect(() => clearErrors('decimalSeparator'), [separator, clearErrors]);
   const { errors, isDirty, isSubmitting } = formState;
   const allowLeaving = useDiscardGuard(isDirty || isUnsaved);
 
@@ -72,6 +79,7 @@ export function LabReportForm({
       const reportId = await onSubmit(input);
       if (reportId === null) return;
       allowLeaving();
+      showToast({ message: 'Report saved' });
       onSaved(reportId);
     } catch (error) {
       setError('root', { message: getErrorMessage(error) });
@@ -81,7 +89,7 @@ export function LabReportForm({
   function removeRow(index: number) {
     const row = { ...getValues(`rows.${index}`) };
     remove(index);
-    if (!row.name && !row.valueText) return;
+    if (isBlankRow(row)) return;
     showToast({
       message: `${row.name || 'Result'} removed`,
       action: { label: 'Undo', onPress: () => insert(index, row, { shouldFocus: false }) },
@@ -92,6 +100,7 @@ export function LabReportForm({
     errors.root?.message ??
     errors.rows?.root?.message ??
     errors.rows?.message ??
+    errors.decimalSeparator?.message ??
     (Object.keys(errors).length > 0 ? 'Check the marked fields above.' : undefined);
 
   return (
