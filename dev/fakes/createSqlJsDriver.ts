@@ -28,7 +28,7 @@ export function createSqlJsDriver(database: SqlJsDatabase): SqlJsDriver {
         statement.free();
       }
     },
-    readFiles: async () => [{ name: 'vialnote.db', bytes: database.export() }],
+    readFiles: async () => [{ name: 'vialnote.db', bytes: exportBytes() }],
     exportBytes,
   };
 }

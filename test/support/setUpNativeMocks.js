@@ -30,12 +30,7 @@ jest.mock('@gorhom/bottom-sheet/src/hooks/useScrollableSetter', () => ({
 
 // With Node's Buffer in scope, this library takes Expo's UTF-8-only TextDecoder for a complete one.
 // A phone has no Buffer, so the library is loaded without it.
-jest.mock('@exodus/bytes/encoding-lite.js', () => {
-  const { Buffer } = globalThis;
-  globalThis.Buffer = undefined;
-  try {
-    return jest.requireActual('@exodus/bytes/encoding-lite.js');
-  } finally {
-    globalThis.Buffer = Buffer;
-  }
-});
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = nodeBuffer;
