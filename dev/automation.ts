@@ -3,6 +3,8 @@ import { updatePreferences } from '@/services/preferences.service';
 import { ALL_TAGS, api } from '@/store/api';
 import { appForegrounded } from '@/store/lifecycleActions';
 
+import { addBenchHistory, type HistorySize } from '../bench/support/addBenchHistory';
+import { addBenchWeights } from '../bench/support/addBenchWeights';
 import { grantPaidTier } from '../test/support/setTier';
 import { connectDemoProvider } from './advisor/connectDemoProvider';
 import { demoProvider } from './advisor/createDemoHttp';
@@ -23,6 +25,7 @@ export function createAutomation({ store, adapters }: DevEnvironment) {
     /** In the browser, an adapter that `createBrowserAdapters` does not replace is its fake. */
     adapters: adapters as DevEnvironment['adapters'] & FakeAdapters,
     demoProvider,
+    launchTimeMs: performance.now(),
     navigationRef,
     connectDemoProvider: () => connectDemoProvider(store),
     refreshQueries,
@@ -39,6 +42,10 @@ export function createAutomation({ store, adapters }: DevEnvironment) {
       if (profile === 'stack') this.grantPaidTier();
       loadSampleData(store.context, profile);
       this.completeOnboarding();
+    },
+    loadBenchHistory(size: HistorySize) {
+      addBenchHistory(store.context, size);
+      addBenchWeights(store.context, size);
     },
     setNow(now: Date | string) {
       adapters.clock.setNow(now);

@@ -8,10 +8,15 @@ import { createSqlJsDriver } from '../fakes/createSqlJsDriver';
 const DATABASE_KEY = 'vialnote.db';
 const SAVE_DELAY_MS = 100;
 
-/** sql.js, saved to IndexedDB shortly after each write. */
+/**
+ * sql.js, saved to IndexedDB shortly after each write. Saving copies the whole database, which a
+ * phone never does, so benchmarks stop it by setting `dev.isDatabaseFrozen` in localStorage.
+ */
 export async function createPersistentDriver(): Promise<DatabaseDriver> {
   const [{ Database }, bytes] = await Promise.all([initSqlJs(), get<Uint8Array>(DATABASE_KEY)]);
   const driver = createSqlJsDriver(new Database(bytes));
+  if (localStorage.getItem('dev.isDatabaseFrozen')) return driver;
+
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
   return {
     readFiles: driver.readFiles,
