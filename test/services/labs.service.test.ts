@@ -142,6 +142,16 @@ describe('markers', () => {
     expect(listLatestMarkers(context)).toMatchObject([{ latestResult: { value: 48 } }]);
   });
 
+  it('lists the first row when a report repeats a name', () => {
+    const rows = [
+      buildLabRow('Glucose', '115', 'mg/dL', '65-99'),
+      buildLabRow('Glucose', 'negative'),
+    ];
+    createLabReport(context, buildLabReport('2026-12-01', rows));
+
+    expect(listLatestMarkers(context)).toMatchObject([{ latestResult: { flag: 'high' } }]);
+  });
+
   it('gives the time since the last taken dose of each compound before the draw', () => {
     const testosterone = seedCompound(context, { name: 'Testosterone' });
     seedImportedDose(context, testosterone.id, '2026-11-24T08:00');

@@ -64,7 +64,10 @@ export function selectPrintedNames(db: Database): string[] {
 /** The latest result of each printed name, in no particular order. */
 export function selectLatestResults(db: Database): LabResult[] {
   // With max(), SQLite takes the other columns of a group from the row that has the maximum.
-  const latestDraw = sql`max(${labReports.date} || coalesce(${labReports.collectedAt}, ''))`;
+  // When a report repeats a name, as for blood and urine glucose, its first row ranks highest.
+  const latestDraw = sql`max(printf(
+    '%s %s %06d', ${labReports.date}, ${labReports.collectedAt}, 999999 - ${labMarkers.rowIndex}
+  ))`;
   return db
     .select({ result: resultColumns, latestDraw })
     .from(labMarkers)

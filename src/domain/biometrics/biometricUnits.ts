@@ -7,7 +7,7 @@ export interface DisplayUnits {
 }
 
 /** The size of each unit in kg (weight) or mmol/L (glucose). */
-export const BASE_UNIT_FACTORS: Record<BiometricUnit, number> = {
+const BASE_UNIT_FACTORS: Record<BiometricUnit, number> = {
   kg: 1,
   lb: 0.45359237,
   'mmol/L': 1,

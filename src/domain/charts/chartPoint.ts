@@ -1,7 +1,7 @@
 import type { Comparator, LabFlag } from '../labs/labReport';
 import type { LocalDate } from '../time/localDate';
 
-export interface ValueBounds {
+interface ValueBounds {
   low: number | null;
   high: number | null;
 }

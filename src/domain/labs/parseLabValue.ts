@@ -2,7 +2,7 @@ import type { DecimalSeparator } from '../amount/parseDecimal';
 import { COMPARATOR_SOURCE, normalizeLabText, NUMBER_SOURCE, parseLabNumber } from './labNumber';
 import { COMPARATORS, type Comparator } from './labReport';
 
-export interface LabValue {
+interface LabValue {
   value: number;
   comparator: Comparator | null;
   /** A unit printed after the number; otherwise empty. */

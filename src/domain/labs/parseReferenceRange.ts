@@ -8,7 +8,7 @@ export interface ReferenceRange {
   isExclusive: boolean;
 }
 
-export interface PrintedRange extends ReferenceRange {
+interface PrintedRange extends ReferenceRange {
   /** The range with the label that precedes it, such as `Luteal 56-214`. */
   label: string;
 }
