@@ -26,3 +26,14 @@ it('allows a second compound after a purchase', async () => {
   await press('Save and set schedule');
   expect(await screen.findByRole('button', { name: 'Save schedule' })).toBeOnTheScreen();
 });
+
+it('returns from a purchase to the schedule form as it was typed', async () => {
+  const { context } = await renderApp();
+  await navigateTo('ScheduleEditor', { compoundId: seedScheduledCompound(context) });
+  await typeText('Dose', '2.5');
+  await press(/^Every.*needs Vialnote Pro/, 'radio');
+  expect(await screen.findByRole('heading', { name: 'Schedule any cycle' })).toBeOnTheScreen();
+  await press('Start free trial');
+  expect(await screen.findByDisplayValue('2.5')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: /needs Vialnote Pro/ })).toBeNull();
+});

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import type { ScreenProps } from '@/navigation/routes';
+import { useGetProviderStatusQuery } from '@/store/provider.api';
 
 import { CameraStep } from './components/CameraStep';
 import { ProgressStep } from './components/ProgressStep';
@@ -15,6 +16,7 @@ import { useLabPages } from './hooks/useLabPages';
 export function LabImportScreen({ navigation, route }: ScreenProps<'LabImport'>) {
   const labPages = useLabPages();
   const extraction = useExtraction();
+  const { data: providerStatus } = useGetProviderStatusQuery();
   const { pages, selectedPages, original, isCameraOpen } = labPages;
   const { state } = extraction;
   // The review form has its own guard.
@@ -30,7 +32,11 @@ export function LabImportScreen({ navigation, route }: ScreenProps<'LabImport'>)
   if (state.status === 'running') {
     return <ProgressStep {...state} pages={selectedPages} onCancel={extraction.cancel} />;
   }
-  if (pages.length > 0) return <SelectionStep labPages={labPages} extraction={extraction} />;
+  if (pages.length > 0 && providerStatus) {
+    return (
+      <SelectionStep labPages={labPages} extraction={extraction} config={providerStatus.config} />
+    );
+  }
   return (
     <SourceStep labPages={labPages} onEnterByHand={() => navigation.replace('LabReportEditor')} />
   );

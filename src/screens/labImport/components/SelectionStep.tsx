@@ -8,12 +8,12 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { useOpenSheet } from '@/components/overlays/SheetHost';
 import { Text } from '@/components/Text';
+import type { ProviderConfig } from '@/domain/advisor/providerConfig';
 import { isSettingsFailure } from '@/domain/advisor/providerFailure';
 import { MAX_PDF_PAGES } from '@/domain/limits';
 import { Page } from '@/layouts/Page.layout';
 import { formatCount } from '@/lib/formatText';
 import { toErrorDescription } from '@/store/errors';
-import { useGetProviderStatusQuery } from '@/store/provider.api';
 
 import type { Extraction, ExtractionState } from '../hooks/useExtraction';
 import type { LabPages } from '../hooks/useLabPages';
@@ -52,18 +52,18 @@ function ExtractionNotice({
   );
 }
 
-export function SelectionStep({
-  labPages,
-  extraction,
-}: {
+interface SelectionStepProps {
   labPages: LabPages;
   extraction: Extraction;
-}) {
+  /** Null while no provider is set up. */
+  config: ProviderConfig | null;
+}
+
+export function SelectionStep({ labPages, extraction, config }: SelectionStepProps) {
   const { pages, selectedPages, remainingCount, original, isPicking, addFrom, togglePage } =
     labPages;
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
-  const config = useGetProviderStatusQuery().data?.config;
   const openProviderSettings = () => navigation.navigate('ProviderSettings');
   const pageCount = selectedPages.length;
   const isBlocked = pageCount === 0 || isPicking;
