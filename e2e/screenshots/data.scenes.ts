@@ -27,7 +27,7 @@ function chooseAndWait(name: string, text: string, expectedText: string | RegExp
 
 export default [
   { name: 'data', data: 'stack', isMain: true, prepare: (page) => navigateTo(page, 'Data') },
-  { name: 'data-empty', height: 1250, prepare: (page) => navigateTo(page, 'Data') },
+  { name: 'data-empty', height: 1050, prepare: (page) => navigateTo(page, 'Data') },
   {
     name: 'data-sample-pack',
     async prepare(page) {
@@ -50,7 +50,7 @@ export default [
     prepare: chooseAndWait('scale.csv', 'Date,Weight (kg)\n01/02/2026,82.1', /month come first/),
   },
   { name: 'data-import-preview', data: 'weekly', isMain: true, prepare: openPreview },
-  { name: 'data-import-preview-full', data: 'weekly', height: 2100, prepare: openPreview },
+  { name: 'data-import-preview-full', data: 'weekly', height: 1950, prepare: openPreview },
   {
     name: 'data-import-result',
     async prepare(page) {

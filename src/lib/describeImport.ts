@@ -1,4 +1,3 @@
-import { findPlausibilityIssue } from '@/domain/biometrics/findPlausibilityIssue';
 import type { Spreadsheet } from '@/domain/import/file/readSpreadsheet';
 import type { ImportRecord, RecordKind } from '@/domain/import/importRecord';
 import type { PlannedEntry } from '@/domain/import/plan/importPlan';
@@ -123,13 +122,4 @@ export function describeSkippedEntry({ status, repeatedLineNumber }: PlannedEntr
   return status === 'conflict'
     ? `Duplicate of line ${repeatedLineNumber}, with different details. The first is kept.`
     : `Duplicate of line ${repeatedLineNumber}.`;
-}
-
-/** Whether the value looks like a typing or unit error. Such a record is still imported. */
-export function isUnusualRecord(record: ImportRecord): boolean {
-  return (
-    record.kind === 'biometric' &&
-    record.content.type !== 'note' &&
-    findPlausibilityIssue(record.content) !== null
-  );
 }

@@ -90,6 +90,17 @@ describe('Import', () => {
     expect(selectSpreadsheetDoseLogs(context.db)).toHaveLength(2);
   });
 
+  it('forgets the ticked lines when another file is chosen', async () => {
+    const context = await openFile(DOSE_FILE, (context) =>
+      seedImportedDose(context, seedCompound(context).id, '2027-01-01T08:20'),
+    );
+    await press(/Semaglutide/, 'checkbox');
+    context.documentPicker.queueDocument('other.csv', DOSE_FILE);
+    await press('Choose another file');
+    await screen.findByText('other.csv');
+    expect(screen.getByRole('checkbox')).not.toBeChecked();
+  });
+
   it('explains a failed write, and continues', async () => {
     const context = await openFile(DOSE_FILE);
     context.db.executeSql(`CREATE TRIGGER fail_insert BEFORE INSERT ON dose_logs

@@ -188,6 +188,15 @@ describe('compounds and sites', () => {
   });
 });
 
+it.each([
+  ['an amount 1,000 times the default', joinLines(DOSE_HEADER, 'Semaglutide,2027-01-01,1000,mg')],
+  ['a dose in the future', joinLines(DOSE_HEADER, 'Semaglutide,2027-04-01,1,mg')],
+  ['an implausible weight', joinLines('Date,Weight (kg)', '2027-01-01,720')],
+])('lists %s as new and unusual', async (_name, text) => {
+  seedCompound(context);
+  expect((await previewFile(context, text)).unusualEntries).toMatchObject([{ status: 'new' }]);
+});
+
 describe('schedules and reports', () => {
   it("fills tonight's dose with one imported for this morning", async () => {
     const compoundId = seedCompound(context).id;

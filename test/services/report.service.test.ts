@@ -44,7 +44,7 @@ it('summarizes doses that were logged without a schedule', async () => {
   const rows = ['A,2027-01-04,2.5,mg', 'A,2027-01-07,2.5,mg', 'A,2027-01-11,5,mg'];
   await importFile(context, joinLines(DOSE_HEADER, ...rows));
   expect((await printReport()).text).toContain(
-    '4 Jan 2027 2.5 mg No schedule. 2 doses logged, the last on 7 Jan 2027 11 Jan 2027 5 mg',
+    '4 Jan 2027 2.5 mg No schedule. 2 doses logged to 7 Jan 2027 11 Jan 2027 5 mg',
   );
 });
 

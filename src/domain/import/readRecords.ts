@@ -26,9 +26,8 @@ function listReaders({ kind, columns }: Layout): RecordReader[] {
     case 'dose':
       return [readDose, ...BIOMETRIC_COLUMN_READERS];
     case 'biometric':
-      // A meter's "Type" column, beside its glucose column, holds values such as "Fasting".
-      return columns.biometricType !== undefined &&
-        (columns.weight ?? columns.glucose) === undefined
+      // Without a value column, a device's "Type" column holds remarks such as "Fasting".
+      return columns.biometricType !== undefined && columns.value !== undefined
         ? [readTypedBiometric]
         : BIOMETRIC_COLUMN_READERS;
     case 'lab':

@@ -63,7 +63,8 @@ export function findMissingColumns(layout: Layout): string | null {
     case 'dose':
       return has('compound', 'amount') ? null : 'Choose the compound or the amount column.';
     case 'biometric':
-      return has('weight', 'glucose', 'systolic', 'bloodPressure', 'biometricType', 'dayNote')
+      return has('weight', 'glucose', 'systolic', 'bloodPressure', 'dayNote') ||
+        (has('biometricType') && has('value'))
         ? null
         : 'Choose a column with weight, glucose, pressure or notes for the day.';
     case 'lab':
@@ -73,6 +74,14 @@ export function findMissingColumns(layout: Layout): string | null {
   }
 }
 
+/** A dose log can have a start date or a default dose too, but not a dated schedule type. */
+function isProtocolLayout(layout: Layout, hasDoseDate: boolean): boolean {
+  const hasScheduleDate = hasAny(layout, 'effectiveDate', 'startDate');
+  return hasDoseDate
+    ? hasScheduleDate && hasAny(layout, 'scheduleType')
+    : hasScheduleDate || hasAny(layout, 'defaultDose');
+}
+
 /** Returns null when the user must assign the columns. */
 export function recognizeLayout(headers: readonly string[]): Layout | null {
   const headerKeys = headers.map(getHeaderKey);
@@ -80,12 +89,9 @@ export function recognizeLayout(headers: readonly string[]): Layout | null {
     assignColumns(kind, headerKeys),
   ).map((layout) => (findMissingColumns(layout) ? null : layout));
 
-  // "Medicine, Dosage, Time" lists compounds: its time is a reminder, not a date.
-  const hasOwnDate = dose && headerKeys[dose.columns.date ?? -1] !== 'time';
-  const isMedicineList = !hasOwnDate && headers.filter(Boolean).length <= 3;
-  const hasScheduleColumns =
-    protocol && hasAny(protocol, 'effectiveDate', 'startDate', 'defaultDose');
-  if (protocol && !hasOwnDate && (hasScheduleColumns || isMedicineList)) return protocol;
+  // MedTimer's medicine list. Its time is that of a reminder, not of a dose.
+  if (protocol && headerKeys.join() === 'medicine,dosage,time') return protocol;
+  if (protocol && isProtocolLayout(protocol, Boolean(dose))) return protocol;
   // A compound column alone proves little: glucose meters export one named "Medication".
   if (dose && (hasAny(dose, 'amount') || headerKeys.includes('shot'))) return dose;
   return lab ?? biometric ?? dose ?? null;

@@ -19,7 +19,7 @@ function listProtocolRows(report: CompoundReport, options: ReportOptions): Marku
     ...listDoseRuns(unscheduledLogs).map(({ startDate, endDate, amountMicros, doseCount }) => [
       formatFullDate(startDate),
       formatter.formatAmount(amountMicros, compound.unit),
-      `No schedule. ${formatCount(doseCount, 'dose')} logged${endDate > startDate ? `, the last on ${formatFullDate(endDate)}` : ''}`,
+      `No schedule. ${formatCount(doseCount, 'dose')} logged${endDate > startDate ? ` to ${formatFullDate(endDate)}` : ''}`,
     ]),
     ...versions.map((version) => [
       formatFullDate(version.effectiveDate),

@@ -8,18 +8,23 @@ import { useImportSession } from './hooks/useImportSession';
 
 export function ImportScreen() {
   const session = useImportSession();
-  const { step } = session;
+  const { step, fileCount } = session;
   switch (step.name) {
     case 'start':
-      return <StartStep session={session} />;
+      return <StartStep session={session} step={step} />;
     case 'columns':
-      return <ColumnsStep key={step.file.fileName} session={session} step={step} />;
+      return <ColumnsStep key={fileCount} session={session} step={step} />;
     case 'review': {
       const [ambiguity] = step.plan.ambiguities;
       return ambiguity ? (
-        <QuestionStep key={ambiguity.topic} session={session} step={step} ambiguity={ambiguity} />
+        <QuestionStep
+          key={`${fileCount} ${ambiguity.topic}`}
+          session={session}
+          step={step}
+          ambiguity={ambiguity}
+        />
       ) : (
-        <PreviewStep session={session} step={step} />
+        <PreviewStep key={fileCount} session={session} step={step} />
       );
     }
     case 'saving':

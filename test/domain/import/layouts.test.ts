@@ -101,11 +101,22 @@ describe('devices and own sheets', () => {
       '14.01.2027 06:50:04;5,4',
       { type: 'glucose', value: 5.4, unit: 'mmol/L' },
     ],
+    ['Date,Type,SYS,DIA', '2027-01-14,Left arm,121,78', { systolic: 121, diastolic: 78 }],
     ['type,recorded_at,value1,value2', 'BP,2027-01-14,121,78', { systolic: 121, diastolic: 78 }],
   ])('reads %s', (header, row, content) => {
     expect(readFile(joinLines(header, row)).records).toMatchObject([
       { content, localDate: '2027-01-14' },
     ]);
+  });
+
+  it('takes no unit from a concentration in a header', () => {
+    const text = joinLines('Date,Name,Dose (mg/mL)', '2027-01-14,A,2');
+    expect(readFile(text).ambiguities).toMatchObject([{ topic: 'doseUnit' }]);
+  });
+
+  it('reads a Time column that holds whole dates', () => {
+    const text = joinLines('Medication,Dose,Time', 'A,2 mg,2027-01-14 08:00');
+    expect(readFile(text).records).toMatchObject([{ kind: 'dose', localDate: '2027-01-14' }]);
   });
 
   it('reports a row with a pulse only', () => {

@@ -22,6 +22,8 @@ export function splitHeaderUnit(header: string): { name: string; unit?: Unit } {
   const words = normalizeKeyword(header).split(' ');
   for (const wordCount of [3, 2, 1]) {
     const unit = matchUnit(words.slice(-wordCount).join(' '));
+    // In a ratio such as mg/mL, neither part is the unit.
+    if (unit && matchUnit(words.at(-wordCount - 1) ?? '')) break;
     if (unit) return { name: words.slice(0, -wordCount).join(' ').replace(/ in$/, ''), unit };
   }
   return { name: words.join(' ') };

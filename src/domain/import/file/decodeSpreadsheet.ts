@@ -5,18 +5,18 @@ import { MAX_SPREADSHEET_BYTES } from '../../limits';
 import { UserError } from '../../UserError';
 
 const SAVE_AS_CSV =
-  'In Excel choose File, Save As, CSV UTF-8. In Numbers choose Export To, CSV. In Google Sheets choose Download, CSV.';
+  '\n\nExcel: File, Save As, CSV UTF-8.\nNumbers: Export To, CSV.\nGoogle Sheets: Download, CSV.';
 
 const UNSUPPORTED_FORMATS = [
   {
     name: 'zip',
     signature: [0x50, 0x4b, 0x03, 0x04],
-    userMessage: `This is a workbook or a zip file, and Vialnote reads CSV. Unpack a zip file and choose a CSV file from it. ${SAVE_AS_CSV}`,
+    userMessage: `This is a workbook or a zip file, and Vialnote reads CSV. Unpack a zip file and choose a CSV file from it, or save the workbook as CSV.${SAVE_AS_CSV}`,
   },
   {
     name: 'xls',
     signature: [0xd0, 0xcf, 0x11, 0xe0],
-    userMessage: `This is an Excel workbook, and Vialnote reads CSV. ${SAVE_AS_CSV}`,
+    userMessage: `This is an Excel workbook, and Vialnote reads CSV.${SAVE_AS_CSV}`,
   },
   {
     name: 'pdf',
@@ -54,7 +54,7 @@ export function decodeSpreadsheet(bytes: Uint8Array): string {
   } catch (cause) {
     throw new UserError('the detected encoding has no decoder', {
       code: 'notCsv',
-      userMessage: `Vialnote cannot read the text in this file. Save it again as CSV. ${SAVE_AS_CSV}`,
+      userMessage: `Vialnote cannot read the text in this file. Save it again as CSV.${SAVE_AS_CSV}`,
       cause,
     });
   }

@@ -59,6 +59,8 @@ export interface ImportPlan {
   doses: PlannedEntry<DoseLog>[];
   biometrics: PlannedEntry<Biometric>[];
   labs: PlannedEntry<LabRow>[];
+  /** The new entries whose value or date looks like a mistake. */
+  unusualEntries: PlannedEntry[];
   newCompounds: Compound[];
   unknownCompounds: UnknownCompound[];
   unknownSites: UnknownSite[];

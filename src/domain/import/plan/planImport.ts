@@ -14,6 +14,7 @@ import { planLabs } from './planLabs';
 import { planProtocol } from './planProtocol';
 import { resolveCompounds, type CompoundRecord } from './resolveCompounds';
 import { resolveSites } from './resolveSites';
+import { isUnusualBiometric, isUnusualDose } from './unusualValues';
 
 export const NO_MAPPINGS: ImportMappings = { compoundIds: new Map(), siteNames: new Map() };
 
@@ -51,6 +52,15 @@ export function planImport(
     return false;
   }
 
+  const nowDate = new Date(now);
+  function isUnusual({ record, status }: PlannedEntry): boolean {
+    if (status !== 'new') return false;
+    if (record.kind === 'biometric') return isUnusualBiometric(record, nowDate);
+    return (
+      record.kind === 'dose' && isUnusualDose(record, resolveCompound(record).compound, nowDate)
+    );
+  }
+
   const acceptedRecords = compoundRecords.filter(acceptUnit);
   const protocolRecords = acceptedRecords.filter((record) => record.kind === 'protocol');
   const doseRecords = acceptedRecords.filter((record) => record.kind === 'dose');
@@ -61,6 +71,7 @@ export function planImport(
     acceptVersion,
   );
   const doses = planDoses(doseRecords, stored, resolveCompound, sites.resolveSite);
+  const biometrics = planBiometrics(biometricRecords, stored);
 
   // A name that only duplicates use creates nothing, so it is listed only while it is mapped.
   const importableDoses = doses.filter(isImportable);
@@ -73,8 +84,9 @@ export function planImport(
   return {
     protocol,
     doses,
-    biometrics: planBiometrics(biometricRecords, stored),
+    biometrics,
     labs: planLabs(labRecords, stored),
+    unusualEntries: [...doses, ...biometrics].filter(isUnusual),
     newCompounds: usedCompounds,
     unknownCompounds: unknownCompounds.filter(
       ({ name, nameKey }) => usedCompoundNames.has(name) || mappings.compoundIds.has(nameKey),

@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
+import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Chip, ChipGroup } from '@/components/Chip';
+import { Chip } from '@/components/Chip';
 import { ListRow } from '@/components/list/ListRow';
 import { ListSection } from '@/components/list/ListSection';
 import { Notice } from '@/components/Notice';
@@ -19,6 +21,7 @@ import { findMissingColumns, suggestLayout } from '@/domain/import/recognizeLayo
 import { describeColumn, RECORD_KIND_LABELS } from '@/lib/describeImport';
 
 import { createImportOptions, type ImportSession, type StepNamed } from '../hooks/useImportSession';
+import { RECORD_KIND_ICONS } from '../recordKindIcons';
 import { ImportPage } from './ImportPage';
 
 const UNUSED_LABEL = 'Not imported';
@@ -70,16 +73,18 @@ export function ColumnsStep({ session, step: { file, options } }: ColumnsStepPro
         <Text variant="headline" role="heading">
           What is in this file?
         </Text>
-        <ChipGroup>
+        <View role="radiogroup" aria-label="Kind of data" className="flex-row flex-wrap gap-2">
           {RECORD_KINDS.map((kind) => (
-            <Chip
-              key={kind}
-              label={RECORD_KIND_LABELS[kind]}
-              isSelected={kind === layout.kind}
-              onPress={() => kind !== layout.kind && setLayout(suggestLayout(kind, headers))}
-            />
+            <View key={kind} className="min-w-2/5 grow">
+              <Chip
+                icon={RECORD_KIND_ICONS[kind]}
+                label={RECORD_KIND_LABELS[kind]}
+                isSelected={kind === layout.kind}
+                onPress={() => kind !== layout.kind && setLayout(suggestLayout(kind, headers))}
+              />
+            </View>
           ))}
-        </ChipGroup>
+        </View>
       </Card>
       <ListSection title="Tap a column to say what it holds">
         {headers.map((_, columnIndex) => {
@@ -91,13 +96,12 @@ export function ColumnsStep({ session, step: { file, options } }: ColumnsStepPro
               title={name}
               description={examples}
               trailing={
-                <Text
-                  variant={field ? 'label' : 'secondary'}
-                  tone={field ? 'accent' : 'muted'}
-                  className="max-w-1/2 shrink text-right"
-                >
-                  {field ? IMPORT_FIELDS[field].label : UNUSED_LABEL}
-                </Text>
+                <View className="max-w-1/2 shrink">
+                  <Badge
+                    label={field ? IMPORT_FIELDS[field].label : UNUSED_LABEL}
+                    tone={field ? 'accent' : 'muted'}
+                  />
+                </View>
               }
               onPress={() => chooseField(columnIndex, name)}
             />

@@ -10,7 +10,7 @@ import {
   type EntryStatus,
   type ImportMappings,
 } from '@/domain/import/plan/importPlan';
-import { formatEntryCount, isUnusualRecord } from '@/lib/describeImport';
+import { formatEntryCount } from '@/lib/describeImport';
 import { useFormatter } from '@/store/hooks';
 
 import type { ImportSession, StepNamed } from '../hooks/useImportSession';
@@ -74,9 +74,9 @@ export function PreviewStep({ session, step }: PreviewStepProps) {
       <LockedCompoundsNotice newCompounds={plan.newCompounds} />
       <RejectedSection rejectedRows={plan.rejectedRows} />
       <EntrySection
-        title="Unusual values"
-        footer="These are imported as they are. Check that the number and the unit are right."
-        entries={getEntries('new').filter(({ record }) => isUnusualRecord(record))}
+        title="Worth checking"
+        footer="These have an unusual number or a date in the future. They are imported as they are."
+        entries={plan.unusualEntries}
       />
       <ProbableSection
         entries={getEntries('probable')}

@@ -6,12 +6,18 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/list/ListRow';
 import { ListSection } from '@/components/list/ListSection';
+import { Notice } from '@/components/Notice';
 
-import type { ImportSession } from '../hooks/useImportSession';
+import type { ImportSession, StepNamed } from '../hooks/useImportSession';
 import { ImportPage } from './ImportPage';
 import { SamplePackRow } from './SamplePackRow';
 
-export function StartStep({ session }: { session: ImportSession }) {
+interface StartStepProps {
+  session: ImportSession;
+  step: StepNamed<'start'>;
+}
+
+export function StartStep({ session, step }: StartStepProps) {
   return (
     <ImportPage
       session={session}
@@ -19,11 +25,19 @@ export function StartStep({ session }: { session: ImportSession }) {
         <Button label="Choose a CSV file" isLoading={session.isBusy} onPress={session.chooseFile} />
       }
     >
-      <EmptyState
-        icon={FileDown}
-        title="Bring your history"
-        message="Import your protocol, doses, biometrics or labs. You see a preview first, and nothing you have logged is overwritten."
-      />
+      {step.fileErrorMessage ? (
+        <Notice
+          tone="danger"
+          title="That file cannot be imported"
+          message={step.fileErrorMessage}
+        />
+      ) : (
+        <EmptyState
+          icon={FileDown}
+          title="Bring your history"
+          message="Import your protocol, doses, biometrics or labs. You see a preview first, and nothing you have logged is overwritten."
+        />
+      )}
       <ListSection title="Works with">
         <ListRow icon={Smartphone} title="Other apps" description="Shotsy, MedTimer and Vialnote" />
         <ListRow

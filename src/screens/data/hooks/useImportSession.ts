@@ -13,7 +13,7 @@ import { chooseSpreadsheet, loadImportPlan, runImport } from '@/store/import.thu
 export type ImportOptions = Required<Omit<ImportRequest, 'spreadsheet'>>;
 
 type ImportStep =
-  | { name: 'start' }
+  | { name: 'start'; fileErrorMessage?: string }
   | { name: 'columns'; file: PickedSpreadsheet; options: ImportOptions | null }
   | { name: 'review'; file: PickedSpreadsheet; options: ImportOptions; plan: ImportPlan }
   | { name: 'saving'; file: PickedSpreadsheet; progress: ImportProgress }
@@ -37,6 +37,7 @@ export function createImportOptions(layout: ImportOptions['layout']): ImportOpti
 export function useImportSession() {
   const dispatch = useAppDispatch();
   const [step, setStep] = useState<ImportStep>({ name: 'start' });
+  const [fileCount, setFileCount] = useState(0);
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const abortControllerRef = useRef<AbortController | null>(null);
@@ -59,19 +60,29 @@ export function useImportSession() {
     return { name: 'review', file, options, plan } as const;
   }
 
+  async function loadFirstStep(): Promise<ImportStep | null> {
+    const file = await dispatch(chooseSpreadsheet());
+    if (!file) return null;
+    setFileCount((count) => count + 1);
+    const layout = recognizeLayout(file.spreadsheet.headers);
+    if (!layout) return { name: 'columns', file, options: null };
+    return loadReviewStep(file, createImportOptions(layout));
+  }
+
   return {
     step,
+    /** Changes with each chosen file, so that a step can drop the state of the previous one. */
+    fileCount,
     isBusy,
     errorMessage,
 
     chooseFile: () =>
-      advanceStep(async () => {
-        const file = await dispatch(chooseSpreadsheet());
-        if (!file) return null;
-        const layout = recognizeLayout(file.spreadsheet.headers);
-        if (!layout) return { name: 'columns', file, options: null };
-        return loadReviewStep(file, createImportOptions(layout));
-      }),
+      advanceStep(() =>
+        loadFirstStep().catch((error) => ({
+          name: 'start',
+          fileErrorMessage: getErrorMessage(error),
+        })),
+      ),
 
     reviewFile: (file: PickedSpreadsheet, options: ImportOptions) =>
       advanceStep(() => loadReviewStep(file, options)),
