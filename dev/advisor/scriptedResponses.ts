@@ -15,7 +15,7 @@ export function formatFinishEvent(finishReason: string): string {
 export const DONE_EVENT = 'data: [DONE]\n\n';
 
 /** One event for each word of `text`. */
-export function formatTokenEvents(text: string): string[] {
+function formatTokenEvents(text: string): string[] {
   return (text.match(/\s*\S+/g) ?? []).map(formatTokenEvent);
 }
 

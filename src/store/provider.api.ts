@@ -12,7 +12,7 @@ import type { ServiceContext } from '@/services/context';
 
 import { api, callService } from './api';
 
-export interface ProviderStatus {
+interface ProviderStatus {
   /** Null until the user has chosen a provider. */
   config: ProviderConfig | null;
   savedConfigs: ProviderSettings['configs'];

@@ -1,4 +1,4 @@
-export type BaseUrlResult =
+type BaseUrlResult =
   | { status: 'valid'; baseUrl: string; hostname: string }
   | { status: 'invalid' | 'insecure' | 'hasExtraParts' };
 

@@ -8,7 +8,7 @@ export const MESSAGE_ROLES = ['user', 'assistant'] as const;
 export type MessageRole = (typeof MESSAGE_ROLES)[number];
 
 export const MESSAGE_STATUSES = ['streaming', 'done', 'failed'] as const;
-export type MessageStatus = (typeof MESSAGE_STATUSES)[number];
+type MessageStatus = (typeof MESSAGE_STATUSES)[number];
 
 export const messageFailureSchema = z.object({ code: z.string(), userMessage: z.string() });
 export type MessageFailure = z.infer<typeof messageFailureSchema>;

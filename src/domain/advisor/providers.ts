@@ -10,7 +10,7 @@ export const PROVIDER_IDS = [
 ] as const;
 export type ProviderId = (typeof PROVIDER_IDS)[number];
 
-export type ProviderDefinition = { label: string } & (
+type ProviderDefinition = { label: string } & (
   { kind: 'hosted'; baseUrl: string } | { kind: 'local' | 'custom'; exampleUrl: string }
 );
 

@@ -28,7 +28,7 @@ const structuredBlockSchema = z
     memory: z.array(memoryContentSchema).max(MAX_BLOCK_ITEMS).default([]),
   })
   .strict();
-export type StructuredBlock = z.infer<typeof structuredBlockSchema>;
+type StructuredBlock = z.infer<typeof structuredBlockSchema>;
 
 // Small models often label the block `json`.
 const BLOCK_PATTERN = /```(?:vialnote|json)\b([^]*?)(?:```|$)/gi;

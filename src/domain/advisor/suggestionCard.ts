@@ -4,7 +4,7 @@ import { SLOTS } from '../schedule/slot';
 import type { Weekday } from '../time/localDate';
 
 export const CARD_STATES = ['pending', 'applied', 'dismissed'] as const;
-export type CardState = (typeof CARD_STATES)[number];
+type CardState = (typeof CARD_STATES)[number];
 
 const weekdaySchema = z.custom<Weekday>((value) => [0, 1, 2, 3, 4, 5, 6].includes(value as number));
 

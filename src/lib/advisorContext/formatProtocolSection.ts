@@ -11,7 +11,7 @@ import { contextFormatter, formatSection, joinFacts, quoteNote, quoteText } from
 const MAX_SECTION_LENGTH = 3_500;
 const MAX_PLANNED_STEPS = 3;
 
-export interface ProtocolEntry {
+interface ProtocolEntry {
   compound: Compound;
   versions: readonly ScheduleVersion[];
   stock: { remainingMicros: number; isLow: boolean } | undefined;

@@ -1,7 +1,7 @@
 import { selectCompound, selectCompounds } from '@/db/queries/compound.queries';
 import { findBaseVersion, selectCard, selectUserTexts } from '@/db/queries/conversation.queries';
+import { selectLastTakenLog } from '@/db/queries/history.queries';
 import { selectCompoundVersions, selectVersionsByCompound } from '@/db/queries/schedule.queries';
-import { selectLastTakenDate } from '@/db/queries/scheduledDose.queries';
 import { updateRecord } from '@/db/records';
 import { runInTransaction } from '@/db/runInTransaction';
 import { suggestionCards } from '@/db/schema/advisor';
@@ -36,7 +36,7 @@ export function proposeCard(
   return resolveSuggestion(suggestion, {
     unit: compound.unit,
     versions: selectCompoundVersions(db, compound.id),
-    lastTakenDate: selectLastTakenDate(db, compound.id),
+    lastTakenDate: selectLastTakenLog(db, compound.id)?.localDate ?? null,
     userTexts: selectUserTexts(db, conversationId),
     decimalSeparator: locale.getSettings().decimalSeparator,
     today: toLocalDate(clock.getNow()),

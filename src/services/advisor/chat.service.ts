@@ -40,7 +40,7 @@ function createConversation(context: ServiceContext, firstMessage: string): stri
   return id;
 }
 
-export interface NewMessage {
+interface NewMessage {
   /** Absent for the first message of a conversation. */
   conversationId?: string;
   text: string;

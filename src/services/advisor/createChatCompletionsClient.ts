@@ -18,7 +18,7 @@ const MODEL_LIST_TIMEOUT_MS = 20_000;
 
 const modelListSchema = z.object({ data: z.array(z.object({ id: z.string() })).nullable() });
 
-export interface ClientOptions {
+interface ClientOptions {
   baseUrl: string;
   model: string;
   apiKey: string | null;

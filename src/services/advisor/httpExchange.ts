@@ -5,7 +5,7 @@ const IDLE_TIMEOUT_MS = 120_000;
 /** Bounds memory when a server never ends its response. */
 const MAX_RESPONSE_BYTES = 50_000_000;
 
-export type Interruption =
+type Interruption =
   | 'cancelled'
   | Extract<ProviderFailureCode, 'unreachable' | 'timedOut' | 'connectionLost' | 'incomplete'>;
 

@@ -1,6 +1,6 @@
 import type { ServiceContext } from '../context';
 
-export interface RunningReply {
+interface RunningReply {
   messageId: string;
   stop(): void;
   /** Lets a reply that the operating system suspended be requested again while in the background. */

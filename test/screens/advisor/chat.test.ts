@@ -67,6 +67,15 @@ describe('a reply', () => {
     expect(context.clipboard.text).toBe('You logged **3** doses.');
   });
 
+  it.each([
+    ['a line break inside bold text', '**First  \nsecond**', 'First second'],
+    ['HTML as text', '<b>5 +- 1</b>', '<b>5 +- 1</b>'],
+    ['an invalid block as text', '```vialnote\n{"cards": 1}\n```', '{"cards": 1}'],
+  ])('shows %s', async (_name, reply, expectedText) => {
+    await receiveReply(reply);
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('loads no image', async () => {
     await receiveReply(
       '![a](https://example.com/a.png) [![b][c]](https://example.com)\n\n[c]: c.png',

@@ -1,5 +1,6 @@
 import { ScrollView, Text as InlineText, View } from 'react-native';
 import Markdown, {
+  hasParents,
   MarkdownIt,
   type ASTNode,
   type RenderFunction,
@@ -115,8 +116,8 @@ const RULES: RenderRules = {
   ),
   text: (node) => node.content,
   softbreak: () => '\n',
-  // The parser ends the text group at a hard break, so the next group starts a new line.
-  hardbreak: () => null,
+  // Outside of emphasis, a hard break ends the text group, and the next group starts a new line.
+  hardbreak: (_node, _children, parents) => (hasParents(parents, 'textgroup') ? '\n' : null),
   strong: createInlineRule('font-bold'),
   em: createInlineRule('italic'),
   s: createInlineRule('line-through'),
