@@ -15,7 +15,8 @@ import {
 export function ReminderNotice() {
   const { links } = useAdapters();
   const { showError } = useToasts();
-  const { data: status } = useGetReminderStatusQuery();
+  const { problem } = useGetReminderStatusQuery(undefined, {
+ selectFromResult: ({ data }) => ({ problem: data?.problem ?? null }) });
   const [requestPermission] = useRequestNotificationPermissionMutation();
   const [openExactAlarmSettings] = useOpenExactAlarmSettingsMutation();
   const [rebuildReminders] = useRebuildRemindersMutation();
@@ -23,9 +24,9 @@ export function ReminderNotice() {
     label,
     onPress: () => run().catch(showError),
   });
-  if (!status?.problem) return null;
+  if (!problem) return null;
 
-  switch (status.problem) {
+  switch (problem) {
     case 'permissionDenied':
       return (
         <Notice

@@ -1,0 +1,42 @@
+import type { Page } from 'playwright-core';
+
+import { openTab, pressButton } from './support/openApp';
+import { testInBrowser } from './support/testInBrowser';
+
+const waitForButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).waitFor();
+
+testInBrowser(
+  'a new user sets up a compound, logs a dose and finds it in History after a reload',
+  { data: 'fresh', now: '2027-01-11T07:30:00' },
+  async (page) => {
+    await pressButton(page, 'Get started');
+    await page.getByRole('checkbox', { name: /I understand/ }).click();
+    await pressButton(page, 'Continue');
+    await pressButton(page, 'Allow notifications');
+
+    await pressButton(page, 'Add your first compound');
+    await page.getByRole('textbox', { name: 'Name' }).fill('Tirzepatide');
+    await page.getByRole('textbox', { name: 'Default dose' }).fill('2,5');
+    await pressButton(page, 'Save and set schedule');
+    await pressButton(page, 'Save schedule');
+
+    await page.getByRole('button', { name: 'Log Tirzepatide' }).dblclick();
+    await pressButton(page, 'Undo');
+    await pressButton(page, 'Log Tirzepatide');
+    await pressButton(page, /^Record Abdomen, upper left/);
+    await waitForButton(page, /^Tirzepatide, taken, 2.5 mg.*Abdomen, upper left/s);
+
+    await page.reload();
+    await page.getByRole('img', { name: '1 of 1 logged' }).waitFor();
+    await openTab(page, 'History');
+    await page.getByRole('radio', { name: 'List' }).click();
+    await waitForButton(page, /Tirzepatide.*2.5 mg.*Abdomen, upper left/s);
+  },
+);
+
+testInBrowser('a reminder fired from the dev panel logs its dose', { data: 'weekly' }, async (page) => {
+  await pressButton(page, 'Open the dev panel');
+  await page.getByRole('button', { name: 'Log', exact: true }).first().click();
+  await pressButton(page, 'Back');
+  await waitForButton(page, /^Semaglutide, taken, 0.5 mg · 8:00 PM/);
+});
