@@ -3,7 +3,8 @@ import type { Page } from 'playwright-core';
 import { openTab, pressButton } from './support/openApp';
 import { testInBrowser } from './support/testInBrowser';
 
-const waitForButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).waitFor();
+const waitForButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).waitFor();
 
 testInBrowser(
   'a new user sets up a compound, logs a dose and finds it in History after a reload',
@@ -34,9 +35,13 @@ testInBrowser(
   },
 );
 
-testInBrowser('a reminder fired from the dev panel logs its dose', { data: 'weekly' }, async (page) => {
-  await pressButton(page, 'Open the dev panel');
-  await page.getByRole('button', { name: 'Log', exact: true }).first().click();
-  await pressButton(page, 'Back');
-  await waitForButton(page, /^Semaglutide, taken, 0.5 mg · 8:00 PM/);
-});
+testInBrowser(
+  'a reminder fired from the dev panel logs its dose',
+  { data: 'weekly' },
+  async (page) => {
+    await pressButton(page, 'Open the dev panel');
+    await page.getByRole('button', { name: 'Log', exact: true }).first().click();
+    await pressButton(page, 'Back');
+    await waitForButton(page, /^Semaglutide, taken, 0.5 mg · 8:00 PM/);
+  },
+);

@@ -18,33 +18,39 @@ import { findNextOpenDose, listScheduledDoses } from './scheduledDose.service';
 import { getSnoozes } from './snooze.service';
 import { listStockNotifications } from './stockNotification.service';
 
+/** Days past the plan that the main query covers, so that few compounds need a search of their own. */
+const LOOKAHEAD_DAYS = 14;
+
 /** The open doses that `planReminders` needs; see its `doses` option. */
 export function listDosesToRemind(context: ServiceContext): ScheduledDose[] {
   const now = context.clock.getNow();
+  const lastPlannedDate = getLastPlannedDate(now);
   const range = {
     startDate: addDays(toLocalDate(now), -MAX_CARRY_OVER_DAYS),
-    endDate: getLastPlannedDate(now),
+    endDate: addDays(lastPlannedDate, LOOKAHEAD_DAYS),
   };
-  const fromDate = addDays(range.endDate, 1);
   const compoundIds = selectCompounds(context.db)
     .filter(({ isArchived }) => !isArchived)
     .map(({ id }) => id);
+  const nearDoses = listScheduledDoses(context, { range }).filter(isOpenDose);
 
-  const nearDoses = listScheduledDoses(context, { range });
-  const distantNextDoses = compoundIds
-    .filter(
-      (id) => !nearDoses.some(({ compoundId, state }) => compoundId === id && state === 'upcoming'),
-    )
-    .flatMap((compoundId) => findNextOpenDose(context, { compoundId, fromDate }) ?? []);
-  const distantDoses = distantNextDoses.flatMap(({ date, dueAt }) =>
-    listScheduledDoses(context, { range: { startDate: date, endDate: date } }).filter(
-      (dose) => dose.dueAt === dueAt,
-    ),
-  );
-  const predicate = (dose: ScheduledDose) =>
-    !distantDoses.some(({ dueAt }) => dueAt === dose.dueAt);
-  const unplannedDoses = compoundIds.flatMap(
-    (compoundId) => findNextOpenDose(context, { compoundId, fromDate, predicate }) ?? [],
+  const findFirstDoses = (predicate: (dose: ScheduledDose) => boolean) =>
+    compoundIds.flatMap(
+      (compoundId) =>
+        nearDoses.find((dose) => dose.compoundId === compoundId && predicate(dose)) ??
+        findNextOpenDose(context, { compoundId, fromDate: addDays(range.endDate, 1), predicate }) ??
+        [],
+    );
+  const nextDoses = findFirstDoses(({ state }) => state === 'upcoming');
+  const isDueWithNextDose = (dose: ScheduledDose) =>
+    nextDoses.some(({ dueAt }) => dueAt === dose.dueAt);
+  const distantDoses = nextDoses
+    .filter(({ date }) => date > range.endDate)
+    .flatMap(({ date }) =>
+      listScheduledDoses(context, { range: { startDate: date, endDate: date } }),
+    );
+  const unplannedDoses = findFirstDoses(
+    (dose) => dose.date > lastPlannedDate && !isDueWithNextDose(dose),
   );
 
   const dosesByKey = new Map(

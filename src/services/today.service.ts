@@ -1,5 +1,6 @@
 import { selectCompounds } from '@/db/queries/compound.queries';
-import { selectLastTakenDate, selectLogsForRange } from '@/db/queries/scheduledDose.queries';
+import { selectLastTakenLog } from '@/db/queries/history.queries';
+import { selectLogsForRange } from '@/db/queries/scheduledDose.queries';
 import type { Compound } from '@/domain/compound/compound';
 import { MAX_CARRY_OVER_DAYS } from '@/domain/dose/resolveDoses';
 import { compareByDueAt, isOpenDose } from '@/domain/dose/scheduledDose';
@@ -39,7 +40,7 @@ function buildSummary(
     today,
     nextDose,
     recentDoses: listScheduledDoses(context, { range, compoundId }),
-    lastTakenDate: selectLastTakenDate(context.db, compoundId),
+    lastTakenDate: selectLastTakenLog(context.db, compoundId)?.localDate ?? null,
   });
 }
 

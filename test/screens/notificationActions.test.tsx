@@ -1,12 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { doseLogs } from '@/db/schema/doseLogs';
+import { updatePreferences } from '@/services/preferences.service';
 import { pauseSchedule, saveSchedule } from '@/services/schedule.service';
 import { takeDeferredResponse } from '@/services/timeZone.service';
 import { addVials } from '@/services/vial.service';
 
 import type { TestContext } from '../support/createTestContext';
-import { respondToNotification, waitForPendingRequests } from '../support/notificationHelpers';
+import {
+  respondToNotification,
+  waitForPendingRequests,
+  waitForReminders,
+} from '../support/notificationHelpers';
 import { reconcileDoseReminders } from '../support/reminderHelpers';
 import { navigateTo, press, renderApp, reopenApp } from '../support/renderApp';
 import { buildDefinition } from '../support/scheduleBuilders';
@@ -17,9 +22,7 @@ const listLogs = ({ db }: TestContext) => db.select().from(doseLogs).all();
 /** Monday's 08:00 reminder has been delivered, and it is `now`. */
 async function setUp(now = '2027-01-04T08:05') {
   const { context } = await renderApp({ seed: seedScheduledCompound });
-  const [request] = await waitForPendingRequests(context, (requests) =>
-    expect(requests).not.toEqual([]),
-  );
+  const [request] = await waitForReminders(context);
   context.clock.setNow(now);
   return { context, request, compoundId: request.doses[0].compoundId };
 }
@@ -56,6 +59,27 @@ describe('Log and Skip', () => {
     });
     expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
     expect(listLogs(context)).toMatchObject([{ status: 'taken', slot: 'morning' }]);
+  });
+
+  it('waits for the app to be unlocked', async () => {
+    const { context } = await renderApp({
+      now: '2027-01-04T07:59',
+      seed(context) {
+        seedScheduledCompound(context);
+        updatePreferences(context, { isAppLockEnabled: true });
+      },
+    });
+    const [request] = await waitForReminders(context);
+    context.deviceLock.result = 'failed';
+    await reopenApp(context, '2027-01-04T08:05');
+
+    await respondToNotification(context, { action: 'log', request });
+    expect(listLogs(context)).toEqual([]);
+
+    context.deviceLock.result = 'success';
+    await press('Unlock');
+    expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+    expect(listLogs(context)).toHaveLength(1);
   });
 
   it('makes one log when the response is delivered twice', async () => {

@@ -5,7 +5,7 @@ import { doseLogs } from '@/db/schema/doseLogs';
 import { logDose } from '@/services/dose.service';
 
 import type { TestContext } from '../support/createTestContext';
-import { waitForPendingRequests } from '../support/notificationHelpers';
+import { waitForPendingRequests, waitForReminders } from '../support/notificationHelpers';
 import { flushUpdates, press, renderApp, reopenApp } from '../support/renderApp';
 import { seedCompound, type VersionOverrides } from '../support/scheduleBuilders';
 import { seedScheduledCompound } from '../support/scheduledDoseBuilders';
@@ -160,9 +160,6 @@ describe('two logs of one dose', () => {
 });
 
 describe('reminder problems', () => {
-  const waitForReminders = (context: TestContext) =>
-    waitForPendingRequests(context, (requests) => expect(requests).not.toEqual([]));
-
   it('links to the system settings while notifications are denied', async () => {
     const context = await renderToday(
       '2027-01-04T07:00',

@@ -28,3 +28,8 @@ export async function respondToNotification(
   act(() => notifications.sendResponse(response));
   await flushUpdates();
 }
+
+/** Waits until at least one request is pending. */
+export function waitForReminders(context: TestContext): Promise<NotificationRequest[]> {
+  return waitForPendingRequests(context, (requests) => expect(requests).not.toEqual([]));
+}

@@ -31,8 +31,8 @@ export interface ReminderPlan {
 
 interface PlanOptions {
   /**
-   * Every dose through `getLastPlannedDate`, every dose due together with a compound's next one,
-   * and for each compound the first later dose that is neither.
+   * At least every dose through `getLastPlannedDate`, every dose due together with a compound's
+   * next one, and for each compound the first later dose that is neither.
    */
   doses: readonly ScheduledDose[];
   snoozes: Snoozes;

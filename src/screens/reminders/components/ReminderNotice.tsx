@@ -16,7 +16,8 @@ export function ReminderNotice() {
   const { links } = useAdapters();
   const { showError } = useToasts();
   const { problem } = useGetReminderStatusQuery(undefined, {
- selectFromResult: ({ data }) => ({ problem: data?.problem ?? null }) });
+    selectFromResult: ({ data }) => ({ problem: data?.problem ?? null }),
+  });
   const [requestPermission] = useRequestNotificationPermissionMutation();
   const [openExactAlarmSettings] = useOpenExactAlarmSettingsMutation();
   const [rebuildReminders] = useRebuildRemindersMutation();
