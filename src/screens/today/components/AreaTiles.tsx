@@ -23,7 +23,7 @@ function Tile({ icon, label, warningCount = 0, onPress }: TileProps) {
     <Touchable
       aria-label={warningCount > 0 ? `${label}, ${formatCount(warningCount, 'warning')}` : label}
       onPress={onPress}
-      className="grow basis-[88px] items-center gap-1.5 rounded-3xl bg-surface px-1 py-3"
+      className="grow items-center gap-1.5 rounded-3xl bg-surface px-1 py-3"
     >
       <View>
         <IconBadge icon={icon} size={38} />
@@ -38,7 +38,7 @@ function Tile({ icon, label, warningCount = 0, onPress }: TileProps) {
           </View>
         )}
       </View>
-      <Text variant="label" maxFontSizeMultiplier={1.15} className="text-center text-[13px]">
+      <Text variant="label"  className="min-w-20 text-center text-[13px]">
         {label}
       </Text>
     </Touchable>
@@ -49,7 +49,7 @@ export function AreaTiles() {
   const navigation = useNavigation();
   const stockWarningCount = useStockWarningCount();
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       <Tile
         icon={FlaskConical}
         label="Compounds"

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileUp from 'lucide-react-native/icons/file-up';
-import Plus from 'lucide-react-native/icons/plus';
 import Syringe from 'lucide-react-native/icons/syringe';
 
 import { Button } from '@/components/Button';
@@ -16,11 +15,11 @@ export function FirstCompoundPrompt() {
       <EmptyState
         icon={Syringe}
         title="Start with what you take"
-        message="Set its dose and schedule once. Vialnote reminds you, and each dose takes one tap to log."
+        message="Set a schedule once, then log each dose with one tap."
       >
         <Button
           label="Add your first compound"
-          icon={Plus}
+          
           onPress={() => navigation.navigate('CompoundEditor')}
         />
       </EmptyState>
