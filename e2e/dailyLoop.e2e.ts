@@ -6,6 +6,21 @@ import { testInBrowser } from './support/testInBrowser';
 const waitForButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).waitFor();
 
+/** Runs in the page. The preview writes its database to IndexedDB shortly after each change. */
+async function waitUntilDatabaseContains(text: string) {
+  const getResult = <Result>(request: IDBRequest<Result>) =>
+    new Promise<Result>((resolve) => (request.onsuccess = () => resolve(request.result)));
+  const database = await getResult(indexedDB.open('keyval-store'));
+  const deadlineMs = performance.now() + 10_000;
+  while (performance.now() < deadlineMs) {
+    const bytes = await getResult(
+      database.transaction('keyval').objectStore('keyval').get('vialnote.db'),
+    );
+    if (new TextDecoder().decode(bytes).includes(text)) return;
+  }
+  throw new Error(`the saved database does not contain "${text}"`);
+}
+
 testInBrowser(
   'a new user sets up a compound, logs a dose and finds it in History after a reload',
   { data: 'fresh', now: '2027-01-11T07:30:00' },
@@ -27,6 +42,7 @@ testInBrowser(
     await pressButton(page, /^Record Abdomen, upper left/);
     await waitForButton(page, /^Tirzepatide, taken, 2.5 mg.*Abdomen, upper left/s);
 
+    await page.evaluate(waitUntilDatabaseContains, 'Abdomen, upper left');
     await page.reload();
     await page.getByRole('img', { name: '1 of 1 logged' }).waitFor();
     await openTab(page, 'History');

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { doseLogs } from '@/db/schema/doseLogs';
 import { updatePreferences } from '@/services/preferences.service';
 import { pauseSchedule, saveSchedule } from '@/services/schedule.service';
-import { takeDeferredResponse } from '@/services/timeZone.service';
+import { deferResponse, takeDeferredResponse } from '@/services/timeZone.service';
 import { addVials } from '@/services/vial.service';
 
 import type { TestContext } from '../support/createTestContext';
@@ -172,5 +172,17 @@ describe('after the time zone has changed', () => {
     await respondToNotification(context, { action: 'log', request });
     expect(listLogs(context)).toEqual([]);
     expect(takeDeferredResponse(context)).toEqual({ action: 'log', request });
+  });
+
+  it('acts once on the kept response after the reload', async () => {
+    const { context } = await renderApp({
+      async seed(context) {
+        seedScheduledCompound(context);
+        const [request] = await reconcileDoseReminders(context);
+        deferResponse(context, { action: 'log', request });
+      },
+    });
+    expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+    expect(takeDeferredResponse(context)).toBeUndefined();
   });
 });

@@ -3,12 +3,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { insertRecord } from '@/db/records';
 import { doseLogs } from '@/db/schema/doseLogs';
 import { logDose } from '@/services/dose.service';
+import { addVials } from '@/services/vial.service';
 
 import type { TestContext } from '../support/createTestContext';
 import { waitForPendingRequests, waitForReminders } from '../support/notificationHelpers';
 import { flushUpdates, press, renderApp, reopenApp } from '../support/renderApp';
 import { seedCompound, type VersionOverrides } from '../support/scheduleBuilders';
 import { seedScheduledCompound } from '../support/scheduledDoseBuilders';
+import { grantPaidTier } from '../support/setTier';
 
 const MONDAYS: VersionOverrides = { type: 'weekdays', weekdays: [1] };
 const expectedDose = { date: '2027-01-04', slot: 'morning' } as const;
@@ -123,6 +125,17 @@ describe('a day without doses', () => {
     await waitForPendingRequests(context, ([request]) =>
       expect(request?.fireAt).toBe('2027-01-11T08:00:00.000Z'),
     );
+  });
+
+  it('shows the last dose, adherence and the doses left', async () => {
+    await renderToday('2027-01-08T09:00', MONDAYS, (context, compoundId) => {
+      grantPaidTier(context);
+      logDose(context, { compoundId, expectedDose, takenAt: '2027-01-04T08:00:00.000Z' });
+      addVials(context, { compoundId, totalMicros: 7_000_000 });
+    });
+    for (const value of ['4 Jan', '1 of 1', '7', 'Doses left']) {
+      expect(await screen.findByText(value)).toBeOnTheScreen();
+    }
   });
 
   it('lists a dose logged by hand for a compound without a schedule', async () => {

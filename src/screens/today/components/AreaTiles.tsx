@@ -38,7 +38,7 @@ function Tile({ icon, label, warningCount = 0, onPress }: TileProps) {
           </View>
         )}
       </View>
-      <Text variant="label"  className="min-w-20 text-center text-[13px]">
+      <Text variant="label" className="min-w-20 text-center text-[13px]">
         {label}
       </Text>
     </Touchable>

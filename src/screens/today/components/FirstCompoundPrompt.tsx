@@ -19,7 +19,7 @@ export function FirstCompoundPrompt() {
       >
         <Button
           label="Add your first compound"
-          
+
           onPress={() => navigation.navigate('CompoundEditor')}
         />
       </EmptyState>
