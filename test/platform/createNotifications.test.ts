@@ -22,6 +22,7 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -129,6 +130,14 @@ describe('permissions', () => {
   ])('reports %s for %j', async (expectedPermission, response) => {
     library.getPermissionsAsync.mockResolvedValue(response as never);
     expect(await createNotifications().getPermission()).toBe(expectedPermission);
+  });
+
+  it('reports denied on Android while the dose channel is switched off', async () => {
+    library.getPermissionsAsync.mockResolvedValue({ status: 'granted' } as never);
+    library.getNotificationChannelAsync.mockResolvedValue({
+      importance: ExpoNotifications.AndroidImportance.NONE,
+    } as never);
+    expect(await createNotifications().getPermission()).toBe(isAndroid ? 'denied' : 'granted');
   });
 
   it('creates the Android channels before it prompts', async () => {

@@ -1,7 +1,7 @@
-import { and, between, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
+import { and, between, getTableColumns, or, sql } from 'drizzle-orm';
 
 import type { DoseLog } from '@/domain/dose/doseLog';
-import type { DateRange, LocalDate } from '@/domain/time/localDate';
+import type { DateRange } from '@/domain/time/localDate';
 
 import type { Database } from '../database';
 import { doseLogs } from '../schema/doseLogs';
@@ -28,15 +28,4 @@ export function selectLogsForRange(
       ),
     )
     .all();
-}
-
-export function selectLastTakenDate(db: Database, compoundId: string): LocalDate | null {
-  const log = db
-    .select({ localDate: doseLogs.localDate })
-    .from(doseLogs)
-    .where(and(eq(doseLogs.compoundId, compoundId), eq(doseLogs.status, 'taken')))
-    .orderBy(desc(doseLogs.takenAt))
-    .limit(1)
-    .get();
-  return log?.localDate ?? null;
 }

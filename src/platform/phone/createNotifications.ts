@@ -78,12 +78,21 @@ function parseRequests(nativeRequests: ExpoNotifications.NotificationRequest[]) 
   );
 }
 
-function toPermission({
+/** Android lets the user switch off one channel while the app keeps its permission. */
+async function isDoseChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await ExpoNotifications.getNotificationChannelAsync('doses');
+  return channel?.importance === AndroidImportance.NONE;
+}
+
+async function resolvePermission({
   status,
   granted,
   canAskAgain,
-}: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
-  if (status === ExpoNotifications.PermissionStatus.GRANTED) return 'granted';
+}: ExpoNotifications.NotificationPermissionsStatus): Promise<NotificationPermission> {
+  if (status === ExpoNotifications.PermissionStatus.GRANTED) {
+    return (await isDoseChannelBlocked()) ? 'denied' : 'granted';
+  }
   // Android 13 reports `denied` before the first prompt, and `granted: true` with `denied` when
   // the permission is held but notifications are switched off.
   return canAskAgain && !granted ? 'undetermined' : 'denied';
@@ -111,11 +120,11 @@ export function createNotifications(): Notifications {
   }
 
   return {
-    getPermission: async () => toPermission(await ExpoNotifications.getPermissionsAsync()),
+    getPermission: async () => resolvePermission(await ExpoNotifications.getPermissionsAsync()),
     async requestPermission() {
       // Android 13 shows the prompt only once a channel exists.
       await ensureRegistered();
-      return toPermission(await ExpoNotifications.requestPermissionsAsync());
+      return resolvePermission(await ExpoNotifications.requestPermissionsAsync());
     },
     canScheduleExactAlarms: () => Platform.OS !== 'android' || canScheduleExactAlarms(),
     async openExactAlarmSettings() {
