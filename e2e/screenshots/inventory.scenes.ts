@@ -28,7 +28,7 @@ export default [
     prepare: async (page) => {
       await openStock(page);
       await pressButton(page, 'Add vials');
-      await page.getByRole('radio', { name: 'mL × mg/mL' }).click();
+      await page.getByRole('radio', { name: 'By volume' }).click();
       await page.getByLabel('Volume').fill('5');
       await page.getByLabel('Concentration').fill('200');
     },

@@ -8,7 +8,6 @@ import { findNearbyDose } from '@/domain/dose/findNearbyDose';
 import { MAX_CARRY_OVER_DAYS } from '@/domain/dose/resolveDoses';
 import type { ScheduledDose } from '@/domain/dose/scheduledDose';
 import { isLocked } from '@/domain/entitlement/lockPeriod';
-import { getVersionInForce } from '@/domain/schedule/timeline';
 import type { Vial } from '@/domain/stock/vial';
 import { sortByDrawOrder } from '@/domain/stock/vialOrder';
 import { addDays, toLocalDate, type LocalDate } from '@/domain/time/localDate';
@@ -17,6 +16,7 @@ import type { IsoInstant } from '@/domain/time/wallClock';
 import { listLockPeriods } from './compoundLock.service';
 import type { ServiceContext } from './context';
 import { getScheduledDose, type DoseSlot } from './dose.service';
+import { resolveCurrentVersion } from './schedule.service';
 import { listScheduledDoses } from './scheduledDose.service';
 
 /** What the dose sheet was opened for. */
@@ -64,7 +64,11 @@ function listManualOptions(
     )
     .map((compound) => {
       // After a planned step, the schedule's dose is more current than the compound's default.
-      const version = getVersionInForce(versionsByCompound.get(compound.id) ?? [], date);
+      const version = resolveCurrentVersion(
+        context,
+        versionsByCompound.get(compound.id) ?? [],
+        date,
+      );
       return {
         compound,
         amountMicros: version?.doseMicros ?? compound.defaultDoseMicros,

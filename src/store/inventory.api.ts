@@ -1,3 +1,4 @@
+import type { LocalDate } from '@/domain/time/localDate';
 import {
   getStockSummary,
   getVialDetail,
@@ -22,7 +23,6 @@ const SUMMARY_TAGS = [
   'DoseLog',
   'Preferences',
   'Entitlement',
-  'Clock',
 ] as const;
 
 // A compound's unit is fixed once it has vials.
@@ -30,13 +30,14 @@ const VIAL_TAGS = ['Vial', 'Compound'] as const;
 
 export const inventoryApi = api.injectEndpoints({
   endpoints: (build) => ({
+    // The argument is today's date. It renews the forecast at midnight instead of every minute.
     listStockSummaries: build.query({
-      queryFn: callService(listStockSummaries),
+      queryFn: callService((context, _today: LocalDate) => listStockSummaries(context)),
       providesTags: SUMMARY_TAGS,
     }),
     getStockSummary: build.query({
       queryFn: callService(getStockSummary),
-      providesTags: SUMMARY_TAGS,
+      providesTags: [...SUMMARY_TAGS, 'Clock'],
     }),
     listPastVials: build.query({ queryFn: callService(listPastVials), providesTags: ['Vial'] }),
     getVialDetail: build.query({ queryFn: callService(getVialDetail), providesTags: VIAL_TAGS }),

@@ -241,6 +241,15 @@ describe('a logged dose', () => {
     expect(listLogs()).toMatchObject([{ site: 'Abdomen, upper left' }]);
   });
 
+  it('is open again after Undo, with its stock returned', async () => {
+    let vialId = '';
+    const { context } = await renderToday({ seed: (c) => (vialId = seedVial(c, COMPOUND_ID, 2)) });
+    await press('Log Semaglutide');
+    await press('Undo');
+    expect(await screen.findByRole('button', { name: 'Log Semaglutide' })).toBeTruthy();
+    expect(getBalance(context, vialId)).toEqual({ state: 'unopened', remaining: 2 });
+  });
+
   it('tells the user when stock was short', async () => {
     await renderToday({ seed: (context) => seedVial(context, COMPOUND_ID, 0.75) });
     await press('Log Semaglutide');

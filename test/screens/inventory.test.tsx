@@ -35,7 +35,7 @@ describe('adding vials', () => {
   it('adds several alike from volume and concentration', async () => {
     const { listVials } = await renderInventory();
     await press('Add your first vial');
-    await press('mL × mg/mL', 'radio');
+    await press('By volume', 'radio');
     await typeText('Volume', '1,5');
     await typeText('Concentration', '1.34');
     expect(screen.getByText('About 2 doses of 1 mg.')).toBeTruthy();

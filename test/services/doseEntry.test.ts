@@ -1,5 +1,6 @@
 import { logDose } from '@/services/dose.service';
 import { getDoseEntry, getNearbyDose } from '@/services/doseEntry.service';
+import { pauseSchedule } from '@/services/schedule.service';
 
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { seedCompound, seedVersion } from '../support/scheduleBuilders';
@@ -40,6 +41,19 @@ it('finds nothing on the days after a logged dose', () => {
 it('opens the log of an expected dose that is already logged', () => {
   const { log } = logDose(context, { compoundId, expectedDose: MONDAY });
   expect(getDoseEntry(context, { type: 'expected', compoundId, ...MONDAY }).log).toEqual(log);
+});
+
+it('does not offer the amount of a step that a pause suspended', () => {
+  seedVersion(context, compoundId, { effectiveDate: '2027-02-01', doseMicros: 5_000_000 });
+  pauseSchedule(context, compoundId);
+  context.clock.setNow('2027-02-10T09:00:00');
+  expect(getDoseEntry(context, { type: 'manual' }).options[0]?.amountMicros).toBe(2_500_000);
+});
+
+it('offers an archived compound when it is the one requested', () => {
+  const { id } = seedCompound(context, { name: 'Testosterone', isArchived: true });
+  const { options } = getDoseEntry(context, { type: 'manual', compoundId: id });
+  expect(options.map(({ compound }) => compound.id)).toContain(id);
 });
 
 it('offers each active compound by hand, at its scheduled amount', () => {

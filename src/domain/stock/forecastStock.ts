@@ -2,7 +2,7 @@ import type { ScheduleDefinition } from '../schedule/scheduleVersion';
 import { countDaysBetween, type LocalDate } from '../time/localDate';
 import { isExpired, type Vial } from './vial';
 
-export const FORECAST_HORIZON_DAYS = 730;
+const FORECAST_HORIZON_DAYS = 730;
 
 export interface UpcomingDose {
   date: LocalDate;

@@ -5,7 +5,7 @@ import { MAX_NAME_LENGTH } from '../limits';
 import { localDateSchema } from '../schedule/scheduleRules';
 import { createOptionalTextSchema } from '../textFields';
 
-export const MAX_VIALS_PER_ENTRY = 50;
+const MAX_VIALS_PER_ENTRY = 50;
 
 const COUNT_MESSAGE = `Enter a number of vials from 1 to ${MAX_VIALS_PER_ENTRY}.`;
 

@@ -65,8 +65,8 @@ function RotationEditor({ rotation }: { rotation: SiteRotation }) {
 
   return (
     <>
-      <Card>
-        <View>
+      <Card className="px-2 pb-2">
+        <View className="px-2">
           <Text variant="headline">{`${formatCount(rotationCount, 'site')} in rotation`}</Text>
           <Text variant="secondary">
             Tap a site to add or remove it. After each injection, the one that has rested longest is

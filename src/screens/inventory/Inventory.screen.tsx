@@ -16,6 +16,7 @@ import type { StockSummary } from '@/domain/stock/stockSummary';
 import { Page } from '@/layouts/Page.layout';
 import type { ScreenProps } from '@/navigation/routes';
 import { useListCompoundsQuery } from '@/store/compound.api';
+import { useTodayDate } from '@/store/hooks';
 import { useListStockSummariesQuery } from '@/store/inventory.api';
 
 import { LeadTimeRow } from './components/LeadTimeRow';
@@ -23,7 +24,7 @@ import { StockCard } from './components/StockCard';
 import { useAddVials } from './hooks/useAddVials';
 
 export function InventoryScreen({ navigation }: ScreenProps<'Inventory'>) {
-  const summariesQuery = useListStockSummariesQuery();
+  const summariesQuery = useListStockSummariesQuery(useTodayDate());
   const compounds = (useListCompoundsQuery().data ?? []).filter(({ isArchived }) => !isArchived);
   const isAllowed = useFeatureAccess().isAllowed('inventory');
   const { pickOption } = usePickers();

@@ -117,8 +117,8 @@ export function BodyMap(props: BodyMapProps) {
           Your right
         </Text>
       </View>
-      <Text variant="overline" maxFontSizeMultiplier={1.3} className="absolute bottom-3.5 left-1">
-        {view === 'front' ? 'Front view' : 'Back view'}
+      <Text variant="overline" maxFontSizeMultiplier={1.3} className="absolute bottom-3.5 left-2">
+        {view === 'front' ? 'Front' : 'Back'}
       </Text>
       <Touchable
         aria-label={`Show the ${otherView}`}

@@ -55,7 +55,7 @@ function SitePicker({ rotation, value, onChange }: SiteFieldProps & { rotation: 
     <View className="gap-2">
       <View className="min-h-[62px] flex-row items-center gap-3 pl-1">
         <View className="flex-1" accessible aria-live="polite">
-          <Text variant="strong">{value ?? 'Tap a site to record it'}</Text>
+          <Text variant="strong">{value ?? 'Tap a site'}</Text>
           <Text variant="secondary">{details.filter(Boolean).join('\n')}</Text>
         </View>
         <IconButton

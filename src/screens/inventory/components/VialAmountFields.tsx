@@ -1,5 +1,4 @@
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { FormTextField } from '@/components/form/FormTextField';
 import { Notice } from '@/components/Notice';
@@ -53,7 +52,7 @@ export function VialAmountFields({ control, unit, doseMicros }: VialAmountFields
           label="How the label gives the amount"
           options={[
             { value: 'total', label: `Total ${unit}` },
-            { value: 'volume', label: `mL × ${unit}/mL` },
+            { value: 'volume', label: 'By volume' },
           ]}
           value={mode.value}
           onChange={mode.onChange}
@@ -62,22 +61,15 @@ export function VialAmountFields({ control, unit, doseMicros }: VialAmountFields
       {mode.value === 'total' ? (
         <FormTextField {...fieldProps} name="amount.total" label="Amount per vial" suffix={unit} />
       ) : (
-        <View className="flex-row gap-3">
-          <FormTextField
-            {...fieldProps}
-            name="amount.volume"
-            label="Volume"
-            suffix="mL"
-            className="flex-1"
-          />
+        <>
+          <FormTextField {...fieldProps} name="amount.volume" label="Volume" suffix="mL" />
           <FormTextField
             {...fieldProps}
             name="amount.concentration"
             label="Concentration"
             suffix={`${unit}/mL`}
-            className="flex-1"
           />
-        </View>
+        </>
       )}
       {renderPreview()}
     </>
