@@ -1,11 +1,11 @@
 import type { DoseUnit } from '@/domain/compound/compound';
 import type { Adherence } from '@/domain/dose/computeAdherence';
-import type { DoseLog } from '@/domain/dose/doseLog';
 import type { DoseState, ScheduledDose } from '@/domain/dose/scheduledDose';
 import {
   countEntriesByStatus,
   type EntryStatus,
   type HistoryEntry,
+  type LogEntry,
   type StatusCount,
 } from '@/domain/history/historyEntry';
 import type { LocalDate } from '@/domain/time/localDate';
@@ -69,10 +69,14 @@ function shortenNote(note: string): string {
   return `“${characters.slice(0, NOTE_PREVIEW_LENGTH).join('')}${ellipsis}”`;
 }
 
-function describeLog(log: DoseLog, { formatter, today }: EntryTextOptions): string {
+function describeLog(
+  { log, isDuplicate }: LogEntry,
+  { formatter, today }: EntryTextOptions,
+): string {
   const { scheduledDate, localDate } = log;
   const isSkipped = log.status === 'skipped';
   const details = joinDetails(
+    isDuplicate && 'Logged twice',
     isSkipped ? 'Skipped' : formatter.formatAmount(log.amountMicros, log.unit),
     !isSkipped && formatter.formatTime(toRecordedTime(log.takenAt, log.utcOffsetMinutes)),
     log.isExtra && 'Extra dose',
@@ -96,5 +100,5 @@ function describeDose(dose: ScheduledDose, { unit, formatter, today }: EntryText
 
 /** "0.5 mg · 8:00 PM · Missed". A log has its site and note on a second line. */
 export function describeEntry(entry: HistoryEntry, options: EntryTextOptions): string {
-  return entry.kind === 'log' ? describeLog(entry.log, options) : describeDose(entry.dose, options);
+  return entry.kind === 'log' ? describeLog(entry, options) : describeDose(entry.dose, options);
 }

@@ -7,14 +7,14 @@ import { UserError } from '@/domain/UserError';
 import type { ServiceContext } from './context';
 import { saveSchedule } from './schedule.service';
 
-export interface OffScheduleDose {
+interface OffScheduleDose {
   compoundId: string;
   scheduledDate: LocalDate;
   takenDate: LocalDate;
 }
 
 /** The date of the next dose under each of the user's two choices. */
-export interface CountFromDoseOffer {
+interface CountFromDoseOffer {
   keepDate: LocalDate;
   countDate: LocalDate;
 }

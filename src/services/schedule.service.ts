@@ -56,7 +56,7 @@ function selectEditableVersions(context: ServiceContext, compoundId: string, tod
   return versions;
 }
 
-export interface SaveScheduleArgument {
+interface SaveScheduleArgument {
   compoundId: string;
   definition: ScheduleDefinition;
   /** Today when omitted. A later date plans a step. */

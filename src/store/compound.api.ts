@@ -13,7 +13,7 @@ import { api, callService } from './api';
 const COMPOUND_CHANGE_TAGS = ['Compound', 'Schedule', 'Entitlement'] as const;
 const OVERVIEW_TAGS = [...COMPOUND_CHANGE_TAGS, 'DoseLog', 'Vial', 'Preferences', 'Clock'] as const;
 
-export const compoundApi = api.injectEndpoints({
+const compoundApi = api.injectEndpoints({
   endpoints: (build) => ({
     listCompounds: build.query({
       queryFn: callService(listCompounds),

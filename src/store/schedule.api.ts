@@ -8,7 +8,7 @@ import {
 
 import { api, callService } from './api';
 
-export const scheduleApi = api.injectEndpoints({
+const scheduleApi = api.injectEndpoints({
   endpoints: (build) => ({
     saveSchedule: build.mutation({
       queryFn: callService(saveSchedule),

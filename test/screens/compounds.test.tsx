@@ -123,6 +123,17 @@ describe('on the free tier', () => {
     expect(await screen.findByText('Lifetime')).toBeOnTheScreen();
   });
 
+  it('saves a second compound as typed after a purchase from its editor', async () => {
+    const { context } = await renderApp({ seed: seedCompound });
+    await navigateTo('CompoundEditor');
+    await typeText('Name', 'Testosterone');
+    await typeText('Default dose', '50');
+    await press('Save and set schedule');
+    await press('Start free trial');
+    await press('Save and set schedule');
+    expect(listCompounds(context).map(({ name }) => name)).toContain('Testosterone');
+  });
+
   it('keeps a locked compound readable and offers no edit', async () => {
     await openDetail({}, (context) =>
       chooseUnlockedCompound(context, seedCompound(context, { name: 'Testosterone' }).id),

@@ -98,6 +98,18 @@ describe('planned steps', () => {
     expect(await screen.findByText('5 mg from 1 Feb')).toBeOnTheScreen();
   });
 
+  it.each<[string, VersionOverrides, string]>([
+    ['continues the pattern', { ...STEP, startDate: '2027-02-01' }, '2027-01-04'],
+    ['begins a cycle', { type: 'everyN', everyN: 5, startDate: '2027-02-01' }, '2027-01-18'],
+  ])('leaves no gap when a step that %s moves earlier', async (_description, step, startDate) => {
+    const { getTimeline } = await openDetail([MONDAYS, step]);
+    await press(/^\d mg from 1 Feb/);
+    await press(/^Change applies from/);
+    await pickValue('2027-01-18');
+    await press('Save step');
+    expect(getTimeline().slice(1)).toMatchObject([{ effectiveDate: '2027-01-18', startDate }]);
+  });
+
   it('removes a step after asking', async () => {
     const { getTimeline } = await openDetail([MONDAYS, STEP]);
     await press('Remove 5 mg from 1 Feb');

@@ -24,7 +24,9 @@ export function getEditorStart(
 ): { definition: ScheduleDefinition; effectiveDate: LocalDate | null } {
   const lastDate = listPlannedSteps(versions, today).at(-1)?.effectiveDate ?? today;
   const effectiveDate = isNewStep ? addDays(lastDate, DEFAULT_SPAN_DAYS) : (stepDate ?? null);
-  const definition: ScheduleDefinition = getCurrentVersion(versions, effectiveDate ?? today) ?? {
+  const date = effectiveDate ?? today;
+  const current = getCurrentVersion(versions, today);
+  const definition: ScheduleDefinition = getCurrentVersion(versions, date) ?? {
     type: 'daily',
     doseMicros,
     startDate: today,
@@ -32,7 +34,13 @@ export function getEditorStart(
     slots: ['morning'],
     slotTimes: {},
   };
-  return { definition, effectiveDate };
+  // A step that continues the current pattern takes its start, so moving it earlier leaves no gap.
+  const continued = { ...definition, startDate: current?.startDate ?? definition.startDate };
+  const continuesPattern =
+    definition.type === current?.type &&
+    definition.endDate === current.endDate &&
+    getCycleStart(continued, date) === getCycleStart(definition, date);
+  return { definition: continuesPattern ? continued : definition, effectiveDate };
 }
 
 /**

@@ -24,7 +24,7 @@ export function getMonthRange(month: CalendarMonth): DateRange {
   return { startDate: `${month}-01`, endDate: addDays(`${addMonths(month, 1)}-01`, -1) };
 }
 
-export function getWeekStart(date: LocalDate, firstWeekday: Weekday): LocalDate {
+function getWeekStart(date: LocalDate, firstWeekday: Weekday): LocalDate {
   return addDays(date, -((getWeekday(date) - firstWeekday + 7) % 7));
 }
 

@@ -2,7 +2,6 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
-import { useFeatureAccess } from '@/components/billing/useFeatureAccess';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
@@ -21,6 +20,7 @@ import { useCreateCompoundMutation, useUpdateCompoundMutation } from '@/store/co
 import { toErrorDescription } from '@/store/errors';
 import { useFormatter, useLocaleSettings } from '@/store/hooks';
 
+import { useCompoundLimitPaywall } from '../hooks/useCompoundLimitPaywall';
 import { useScheduledDoseQuestion } from '../hooks/useScheduledDoseQuestion';
 import { ColorPicker } from './ColorPicker';
 import { RouteField } from './RouteField';
@@ -38,7 +38,7 @@ export function CompoundForm({ title, compounds, detail }: CompoundFormProps) {
   const navigation = useNavigation();
   const { decimalSeparator } = useLocaleSettings();
   const { formatAmountInput } = useFormatter();
-  const { requireAccess } = useFeatureAccess();
+  const openPaywallIfNeeded = useCompoundLimitPaywall();
   const askAboutScheduledDose = useScheduledDoseQuestion();
   const [createCompound, { isLoading: isCreating }] = useCreateCompoundMutation();
   const [updateCompound, { isLoading: isUpdating }] = useUpdateCompoundMutation();
@@ -59,8 +59,6 @@ export function CompoundForm({ title, compounds, detail }: CompoundFormProps) {
   const allowLeaving = useDiscardGuard(formState.isDirty);
 
   async function saveNewCompound(fields: CompoundFields) {
-    const activeCompoundCount = compounds.filter(({ isArchived }) => !isArchived).length;
-    if (!requireAccess({ action: 'activateCompound', activeCompoundCount })) return;
     const { id } = await createCompound(fields).unwrap();
     allowLeaving();
     navigation.dispatch(StackActions.replace('ScheduleEditor', { compoundId: id }));
@@ -78,6 +76,7 @@ export function CompoundForm({ title, compounds, detail }: CompoundFormProps) {
     try {
       await (detail ? saveChanges(detail, fields) : saveNewCompound(fields));
     } catch (error) {
+      if (openPaywallIfNeeded(error)) return;
       const { details, userMessage } = toErrorDescription(error);
       setError(details.field === 'name' ? 'name' : 'root', { message: userMessage });
     }

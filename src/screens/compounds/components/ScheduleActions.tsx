@@ -9,7 +9,7 @@ import { Button } from '@/components/Button';
 import type { CompoundDetail } from '@/services/compoundOverview.service';
 
 import { useScheduleActions } from '../hooks/useScheduleActions';
-import { getScheduleStatus } from './ScheduleStatusBadge';
+import { getScheduleStatus } from '../scheduleStatus';
 
 /** The buttons that fit the state of the schedule. */
 export function ScheduleActions({ detail }: { detail: CompoundDetail }) {

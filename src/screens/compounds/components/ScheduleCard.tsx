@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { CompoundBadge } from '@/components/CompoundBadge';
 import { FigureRow } from '@/components/FigureRow';
@@ -14,7 +15,7 @@ import type { CompoundDetail } from '@/services/compoundOverview.service';
 import { useGetRecentAdherenceQuery } from '@/store/history.api';
 import { useFormatter } from '@/store/hooks';
 
-import { ScheduleStatusBadge, getScheduleStatus } from './ScheduleStatusBadge';
+import { STATUS_BADGES, getScheduleStatus } from '../scheduleStatus';
 
 function CycleProgressBar({ progress }: { progress: CycleProgress }) {
   const label = describeCycleProgress(progress);
@@ -56,7 +57,7 @@ export function ScheduleCard({ detail }: { detail: CompoundDetail }) {
         <Text variant="figure" className="shrink grow">
           {formatAmount(currentVersion?.doseMicros ?? compound.defaultDoseMicros, compound.unit)}
         </Text>
-        {status && <ScheduleStatusBadge status={status} />}
+        {status && <Badge {...STATUS_BADGES[status]} />}
       </View>
       <View>
         <Text variant="strong">

@@ -1,25 +1,28 @@
-import { useFeatureAccess } from '@/components/billing/useFeatureAccess';
 import { useDialogs } from '@/components/overlays/DialogProvider';
 import { useOpenSheet } from '@/components/overlays/SheetHost';
 import { useToasts } from '@/components/overlays/ToastProvider';
 import { findPause } from '@/domain/schedule/timeline';
 import { ResumeScheduleSheet } from '@/screens/schedule/ResumeSchedule.sheet';
 import type { CompoundDetail } from '@/services/compoundOverview.service';
-import { useListCompoundsQuery, useRestoreCompoundMutation } from '@/store/compound.api';
+import { useRestoreCompoundMutation } from '@/store/compound.api';
 import { usePauseScheduleMutation, useResumeScheduleMutation } from '@/store/schedule.api';
+
+import { useCompoundLimitPaywall } from './useCompoundLimitPaywall';
 
 export function useScheduleActions({ compound, timeline, today }: CompoundDetail) {
   const { confirm } = useDialogs();
   const { showToast, showError } = useToasts();
-  const { requireAccess } = useFeatureAccess();
+  const openPaywallIfNeeded = useCompoundLimitPaywall();
   const openSheet = useOpenSheet();
-  const { data: compounds = [] } = useListCompoundsQuery();
   const [pauseSchedule] = usePauseScheduleMutation();
   const [resumeSchedule] = useResumeScheduleMutation();
   const [restoreCompound] = useRestoreCompoundMutation();
 
   function reportOutcome(mutation: { unwrap(): Promise<unknown> }, message: string) {
-    return mutation.unwrap().then(() => showToast({ message }), showError);
+    return mutation.unwrap().then(
+      () => showToast({ message }),
+      (error) => openPaywallIfNeeded(error) || showError(error),
+    );
   }
 
   return {
@@ -42,8 +45,6 @@ export function useScheduleActions({ compound, timeline, today }: CompoundDetail
     },
 
     async restore() {
-      const activeCompoundCount = compounds.filter(({ isArchived }) => !isArchived).length;
-      if (!requireAccess({ action: 'activateCompound', activeCompoundCount })) return;
       const message =
         timeline.length > 0 ? 'Restored. Resume the schedule to get reminders.' : 'Restored';
       await reportOutcome(restoreCompound(compound.id), message);

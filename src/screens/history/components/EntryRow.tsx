@@ -1,11 +1,16 @@
-import { Badge } from '@/components/Badge';
 import { CompoundBadge } from '@/components/CompoundBadge';
 import { ListRow } from '@/components/list/ListRow';
+import type { TextTone } from '@/components/Text';
 import type { Compound } from '@/domain/compound/compound';
 import type { HistoryEntry } from '@/domain/history/historyEntry';
 import { describeEntry } from '@/lib/describeHistory';
 import { useDoseSheet } from '@/screens/doses/useDoseSheet';
 import { useFormatter, useTodayDate } from '@/store/hooks';
+
+function getEntryTone(entry: HistoryEntry): TextTone | undefined {
+  if (entry.kind === 'log') return entry.isDuplicate ? 'warning' : undefined;
+  return entry.dose.state === 'missed' || entry.dose.state === 'overdue' ? 'danger' : undefined;
+}
 
 export function EntryRow({ entry, compounds }: { entry: HistoryEntry; compounds: Compound[] }) {
   const today = useTodayDate();
@@ -22,16 +27,12 @@ export function EntryRow({ entry, compounds }: { entry: HistoryEntry; compounds:
     );
   }
 
-  const state = entry.kind === 'dose' ? entry.dose.state : undefined;
   return (
     <ListRow
       leading={<CompoundBadge compound={compound} />}
       title={compound.name}
       description={describeEntry(entry, { unit: compound.unit, formatter, today })}
-      descriptionTone={state === 'missed' || state === 'overdue' ? 'danger' : undefined}
-      trailing={
-        entry.kind === 'log' && entry.isDuplicate && <Badge label="Logged twice" tone="warning" />
-      }
+      descriptionTone={getEntryTone(entry)}
       onPress={openEntry}
     />
   );

@@ -11,9 +11,10 @@ export function EffectiveDateSection() {
   const effectiveDate = values.effectiveDate ?? today;
 
   function changeDate(date: LocalDate) {
-    // A pattern chosen in this edit starts with the change. A saved cycle keeps its start.
-    const startsWithChange =
-      values.startDate === effectiveDate && values.type !== savedValues?.type;
+    // A pattern that begins with this change moves with it. A running cycle keeps its start.
+    const isNewPattern =
+      values.type !== savedValues?.type || savedValues.startDate === savedValues.effectiveDate;
+    const startsWithChange = isNewPattern && values.startDate === effectiveDate;
     changeValues({
       effectiveDate: date === today ? null : date,
       startDate: startsWithChange ? date : values.startDate,
