@@ -212,3 +212,11 @@ it('explains an original that is not on this phone', async () => {
   await navigateTo('LabOriginal', { reportId: createLabReport(context, report) });
   expect(await screen.findByText('The original is not on this phone')).toBeOnTheScreen();
 });
+
+it('starts from the Labs screen', async () => {
+  await renderApp({ isPaid: true });
+  await navigateTo('Labs');
+  await press('Add lab report');
+  await press(/^Take photos/);
+  expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+});

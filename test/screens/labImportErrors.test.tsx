@@ -50,7 +50,7 @@ describe('opening pages', () => {
 
   it('offers the other sources after a cancelled picker', async () => {
     await openWithPhotos();
-    await press(/^Camera/);
+    await press(/^Take photos/);
     expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
   });
 });

@@ -19,6 +19,7 @@ import { useEntitlement } from '@/store/useEntitlement';
 
 import { PaywallBar, PaywallHero } from './components/PaywallHero';
 import { PlanCard } from './components/PlanCard';
+import { StoreNoticeCard } from './components/StoreNoticeCard';
 import { StoreWait } from './components/StoreWait';
 import { useCloseOnUpgrade } from './hooks/useCloseOnUpgrade';
 import { useStoreRequests } from './hooks/useStoreRequests';
@@ -105,7 +106,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
         </View>
       </ScrollView>
       <View className="gap-2 px-4 pt-2" style={{ paddingBottom: bottom + 8 }}>
-        {notice && <Notice {...notice} />}
+        {notice && <StoreNoticeCard notice={notice} />}
         {isWaiting && <StoreWait onCancel={stopWaiting} />}
         {selectedProduct && !isWaiting && (
           <>

@@ -1,7 +1,6 @@
 import { ActiveCompoundList } from '@/components/billing/ActiveCompoundList';
 import { ListRow } from '@/components/list/ListRow';
 import { ListSection } from '@/components/list/ListSection';
-import { Notice } from '@/components/Notice';
 import { useToasts } from '@/components/overlays/ToastProvider';
 import { Page } from '@/layouts/Page.layout';
 import type { ScreenProps } from '@/navigation/routes';
@@ -10,6 +9,7 @@ import { useAdapters } from '@/store/hooks';
 import { useEntitlement } from '@/store/useEntitlement';
 
 import { CurrentPlanCard } from './components/CurrentPlanCard';
+import { StoreNoticeCard } from './components/StoreNoticeCard';
 import { StoreWait } from './components/StoreWait';
 import { useStoreRequests } from './hooks/useStoreRequests';
 
@@ -24,7 +24,13 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) 
   return (
     <Page
       title="Subscription"
-      footer={isWaiting ? <StoreWait onCancel={stopWaiting} /> : notice && <Notice {...notice} />}
+      footer={
+        isWaiting ? (
+          <StoreWait onCancel={stopWaiting} />
+        ) : (
+          notice && <StoreNoticeCard notice={notice} />
+        )
+      }
     >
       <CurrentPlanCard />
       <ActiveCompoundList title="Active compound" />

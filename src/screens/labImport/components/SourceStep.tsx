@@ -38,19 +38,19 @@ export function SourceStep({
           <ListSection footer="You choose the pages, and nothing is sent until you allow it.">
             <ListRow
               icon={Camera}
-              title="Camera"
+              title="Take photos"
               description={`Up to ${MAX_PDF_PAGES} pages`}
               onPress={() => addFrom('camera')}
             />
             <ListRow
               icon={Images}
-              title="Photo library"
-              description="Photos or screenshots"
+              title="Choose photos"
+              description="From your library, screenshots too"
               onPress={() => addFrom('library')}
             />
             <ListRow
               icon={FileText}
-              title="PDF"
+              title="Choose a PDF"
               description={`Up to ${MAX_PDF_BYTES / 1e6} MB`}
               onPress={() => addFrom('pdf')}
             />
