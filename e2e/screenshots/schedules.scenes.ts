@@ -74,6 +74,18 @@ export default [
       await pressButton(page, /^Plan a step/);
     },
   },
+  {
+    name: 'compounds-locked',
+    data: 'stack',
+    async prepare(page) {
+      await openCompound(page, 'BPC-157');
+      await page.evaluate(() => {
+        vialnoteDev.adapters.billing.setOwnedPlan(null);
+        vialnoteDev.adapters.billing.notifyListeners();
+      });
+      await page.getByText('Locked', { exact: true }).waitFor();
+    },
+  },
   { name: 'compounds-paused', data: 'weekly', prepare: pauseSchedule },
   { name: 'compounds-editor', isMain: true, prepare: (page) => navigateTo(page, 'CompoundEditor') },
   {
