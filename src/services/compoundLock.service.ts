@@ -1,10 +1,10 @@
 import { z } from 'zod/v3';
 
+import { selectLastTakenLog } from '@/db/queries/history.queries';
 import {
   closeLockPeriods,
   openLockPeriods,
   selectActiveCompounds,
-  selectLastTakenAt,
   selectLockPeriods,
 } from '@/db/queries/lockPeriod.queries';
 import { createRecordNotFoundError } from '@/db/records';
@@ -45,7 +45,7 @@ export function assertCompoundUnlocked(context: ServiceContext, compoundId: stri
 /** Without any taken dose, the first of `compoundIds` is returned. */
 function findMostRecentlyDosedId({ db }: ServiceContext, compoundIds: string[]) {
   return compoundIds
-    .map((id) => ({ id, lastTakenAt: selectLastTakenAt(db, id) ?? '' }))
+    .map((id) => ({ id, lastTakenAt: selectLastTakenLog(db, id)?.takenAt ?? '' }))
     .sort((first, second) => second.lastTakenAt.localeCompare(first.lastTakenAt))[0]?.id;
 }
 
@@ -95,7 +95,7 @@ export function listCompoundLocks(context: ServiceContext): CompoundLockState[] 
   const periods = listLockPeriods(context);
   return selectActiveCompounds(context.db).map((compound) => ({
     ...compound,
-    lastTakenAt: selectLastTakenAt(context.db, compound.id),
+    lastTakenAt: selectLastTakenLog(context.db, compound.id)?.takenAt ?? null,
     isLocked: isLocked(periods, compound.id),
   }));
 }

@@ -1,11 +1,10 @@
-import { and, asc, desc, eq, inArray, isNull } from 'drizzle-orm';
+import { and, asc, eq, inArray, isNull } from 'drizzle-orm';
 
 import type { LockPeriod } from '@/domain/entitlement/lockPeriod';
 import type { LocalDate } from '@/domain/time/localDate';
 
 import type { Database } from '../database';
 import { compounds } from '../schema/compounds';
-import { doseLogs } from '../schema/doseLogs';
 import { lockPeriods } from '../schema/lockPeriods';
 
 export function selectLockPeriods(db: Database): LockPeriod[] {
@@ -35,15 +34,4 @@ export function selectActiveCompounds(db: Database) {
     .where(eq(compounds.isArchived, false))
     .orderBy(asc(compounds.createdAt), asc(compounds.id))
     .all();
-}
-
-export function selectLastTakenAt(db: Database, compoundId: string): string | null {
-  const log = db
-    .select({ takenAt: doseLogs.takenAt })
-    .from(doseLogs)
-    .where(and(eq(doseLogs.compoundId, compoundId), eq(doseLogs.status, 'taken')))
-    .orderBy(desc(doseLogs.takenAt))
-    .limit(1)
-    .get();
-  return log?.takenAt ?? null;
 }

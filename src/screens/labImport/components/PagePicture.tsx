@@ -45,7 +45,9 @@ export function PagePicture({ page, longEdge, frameRatio, label }: PagePicturePr
       {uri ? (
         <Image
           source={{ uri }}
-          alt={label ?? ''}
+          accessible={Boolean(label)}
+          role={label ? 'img' : undefined}
+          aria-label={label}
           resizeMode="contain"
           onLoad={measureFile}
           style={{ width: '100%', height: '100%' }}
