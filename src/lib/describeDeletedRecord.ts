@@ -7,7 +7,7 @@ import type { Formatter } from './createFormatter';
 import { BIOMETRIC_LABELS, formatEnteredMeasurement } from './formatBiometric';
 import { formatShortDate } from './formatDate';
 import { formatCount, joinDetails } from './formatText';
-import { capitalize, RECORD_LABELS } from './recordLabels';
+import { RECORD_LABELS } from './recordLabels';
 
 const MAX_TITLE_LENGTH = 80;
 
@@ -44,7 +44,7 @@ export function describeDeletedRecord(
   const label =
     tableName === 'biometrics'
       ? BIOMETRIC_LABELS[record.type as Biometric['type']]
-      : capitalize(RECORD_LABELS[tableName]);
+      : RECORD_LABELS[tableName].replace(/^./, (letter) => letter.toUpperCase());
   const name =
     compoundName ??
     fields.name ??

@@ -18,7 +18,3 @@ export const RECORD_LABELS: Record<RecordTableName, string> = {
   suggestion_cards: 'suggestion',
   memory_items: 'memory item',
 };
-
-export function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}

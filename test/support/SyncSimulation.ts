@@ -1,3 +1,5 @@
+import initSqlJs, { type Database } from 'sql.js';
+
 import { selectCompounds } from '@/db/queries/compound.queries';
 import { selectAllRecords, selectDeletedAt, selectUpdatedAt } from '@/db/queries/record.queries';
 import { selectSyncState } from '@/db/queries/syncState.queries';
@@ -8,6 +10,7 @@ import { labReports } from '@/db/schema/labs';
 import type { RecordTableName } from '@/domain/backup/recordFormat';
 import type { DoseLog } from '@/domain/dose/doseLog';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
+import { createServiceContext } from '@/services/context';
 import { deleteDoseLog, logDose, restoreDoseLog, updateDoseLog } from '@/services/dose.service';
 import { deleteLabReport } from '@/services/labs.service';
 import { saveSchedule } from '@/services/schedule.service';
@@ -15,7 +18,9 @@ import { runSync } from '@/services/sync/runSync.service';
 import { connectSync, requestFullUpload } from '@/services/sync/syncConnection.service';
 import { answerMergeOffer, getSyncStatus } from '@/services/sync/syncStatus.service';
 
-import { createTestContext, type TestContext } from './createTestContext';
+import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
+import { createSqlJsDriver } from '../../dev/fakes/createSqlJsDriver';
+import type { TestContext } from './createTestContext';
 import { seedLabMarker, seedLabReport } from './recordFixtures';
 import { buildDefinition, seedCompound } from './scheduleBuilders';
 import { grantPaidTier } from './setTier';
@@ -23,6 +28,7 @@ import { seedVial } from './stockBuilders';
 import { TEST_DIRECTORY } from './syncDevices';
 
 const DEVICE_COUNT = 3;
+const SHARED_LOG_ID = 'imported-on-every-device';
 const MAX_CLOCK_SKEW_MS = 6 * HOUR_MS;
 
 /** `bytes` is null for a deletion. */
@@ -55,6 +61,7 @@ export class SyncSimulation {
   readonly logWrites: LogWrite[] = [];
   private readonly getInteger: (bound: number) => number;
   private readonly deletedLogs = new Map<TestContext, DoseLog>();
+  private readonly databases: Database[] = [];
   private transfers: Transfer[] = [];
 
   private constructor(seed: number) {
@@ -98,6 +105,11 @@ export class SyncSimulation {
     } while (this.transfers.length > 0);
   }
 
+  /** sql.js does not free a database by itself, and a long run opens thousands. */
+  close(): void {
+    for (const database of this.databases) database.close();
+  }
+
   private pick<Item>(items: readonly Item[]): Item | undefined {
     return items[this.getInteger(items.length)];
   }
@@ -107,7 +119,10 @@ export class SyncSimulation {
   }
 
   private async addDevice(): Promise<void> {
-    const device = await createTestContext({ now: '2027-02-01T12:00:00' });
+    const database = new (await initSqlJs()).Database();
+    this.databases.push(database);
+    const adapters = createFakeAdapters(createSqlJsDriver(database), '2027-02-01T12:00:00');
+    const device = createServiceContext(adapters) as TestContext;
     device.createId = () =>
       [0, 1].map(() => String(this.getInteger(1e8)).padStart(8, '0')).join('');
     // Equal clocks, which make ties, are as likely as skewed ones.
@@ -118,6 +133,8 @@ export class SyncSimulation {
     const compound = seedCompound(device, { name: this.pick(['Semaglutide', 'Testosterone']) });
     seedVial(device, compound.id, 20);
     await connectSync(device, { directory: TEST_DIRECTORY });
+    const { log } = logDose(device, { compoundId: compound.id, id: SHARED_LOG_ID });
+    this.recordLogWrite(device, log.id, log.amountMicros);
     this.devices.push(device);
   }
 
@@ -130,7 +147,11 @@ export class SyncSimulation {
   }
 
   private changeLogs(device: TestContext): void {
-    const id = this.pickId(device, 'dose_logs');
+    // The log that all devices start with is picked often, so that edits conflict.
+    const storedId = this.pickId(device, 'dose_logs');
+    const hasSharedLog =
+      selectUpdatedAt(device.db, getRecordTable('dose_logs'), [SHARED_LOG_ID]).size > 0;
+    const id = hasSharedLog && this.getInteger(2) === 0 ? SHARED_LOG_ID : storedId;
     const deletedLog = this.deletedLogs.get(device);
     const amountMicros = (1 + this.getInteger(20)) * 100_000;
     const roll = this.getInteger(10);

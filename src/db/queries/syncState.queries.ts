@@ -21,8 +21,21 @@ export function updateSyncState(db: Database, changes: Partial<SyncState>): void
   db.update(syncState).set(changes).run();
 }
 
-export function selectKnownFiles(db: Database): KnownFile[] {
-  return db.select().from(syncFiles).all();
+/** Every pass filters by `kind`, because the number of snapshot files grows with the history. */
+export function selectKnownFiles(db: Database, kind?: KnownFile['kind']): KnownFile[] {
+  return db
+    .select()
+    .from(syncFiles)
+    .where(kind && eq(syncFiles.kind, kind))
+    .all();
+}
+
+export function selectKnownFileKeys(db: Database): string[] {
+  return db
+    .select({ fileKey: syncFiles.fileKey })
+    .from(syncFiles)
+    .all()
+    .map(({ fileKey }) => fileKey);
 }
 
 export function insertKnownFile(db: Database, file: typeof syncFiles.$inferInsert): void {

@@ -37,7 +37,7 @@ export interface RestorePreview {
   existingCount: number;
   deletedRecords: DeletedRecord[];
   mergeOffers: MergeOffer[];
-  /** Lab originals that the backup refers to and that neither it nor this phone holds. */
+  /** Originals of the new reports that neither the backup nor this phone holds. */
   omittedFileCount: number;
   /** True when this phone has no record yet, so the backup's settings replace nothing of value. */
   isPhoneEmpty: boolean;

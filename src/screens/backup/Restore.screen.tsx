@@ -53,7 +53,7 @@ export function RestoreScreen() {
       <EmptyState
         icon={ArchiveRestore}
         title="Restore a backup"
-        message="You see what the file holds before anything changes. Restoring adds what is missing, and never overwrites an entry."
+        message="You get a preview first. Restoring adds what is missing and overwrites nothing."
       >
         <Button
           label={error ? 'Choose another file' : 'Choose a backup file'}

@@ -59,6 +59,8 @@ function writeRecords(context: ServiceContext, backup: Backup, choices: RestoreC
   const { db } = context;
   const revivedKeys = new Set(choices.revivedKeys);
   const compoundPairs = listCompoundPairs(context, backup.records);
+  // Fixes the free tier's unlocked compound before a restored one could take its place.
+  applyCompoundLocks(context);
   const freeTierCompoundId = findFreeTierCompoundId(context);
 
   let addedCount = 0;
@@ -98,7 +100,10 @@ function writeSettings(context: ServiceContext, { preferences, provider }: Backu
   if (provider) restoreProvider(context, provider);
 }
 
-/** All or nothing: files are staged first, and the database commits last. Returns the record count. */
+/**
+ * All or nothing: files are staged first, and the database commits last. Returns the number of
+ * records and lab originals added.
+ */
 export async function applyRestore(
   context: ServiceContext,
   backup: Backup,
@@ -119,7 +124,8 @@ export async function applyRestore(
       if (choices.includesPreferences) writeSettings(revertibleContext, backup);
       // The originals of reports that stay deleted.
       deleteUnreferencedFiles(context, stagedNames);
-      return addedCount;
+      const keptNames = [...stagedNames].filter((name) => fileStore.getFileSize(name) !== null);
+      return addedCount + keptNames.length;
     });
   } catch (error) {
     keyValueStore.revert();

@@ -28,26 +28,26 @@ function listDeletedRecords(context: ServiceContext, backup: Backup, plans: Tabl
   );
 }
 
-/** The originals that this phone's reports will lack after the restore, unless the backup has them. */
-function listAbsentFileNames({ db, fileStore }: ServiceContext, plans: TablePlan[]): string[] {
+function countFiles({ db, fileStore }: ServiceContext, { files }: Backup, plans: TablePlan[]) {
   const newReports = plans.find(({ entry }) => entry.name === 'lab_reports')?.newRecords ?? [];
   const newNames = newReports.flatMap(({ filePaths }) => filePaths as string[]);
-  return [...selectAttachmentNames(db), ...newNames].filter(
-    (name) => fileStore.getFileSize(name) === null,
-  );
+  const isAbsent = (name: string) => fileStore.getFileSize(name) === null;
+  return {
+    newFileCount: [...selectAttachmentNames(db), ...newNames].filter(
+      (name) => files.has(name) && isAbsent(name),
+    ).length,
+    omittedFileCount: newNames.filter((name) => !files.has(name) && isAbsent(name)).length,
+  };
 }
 
 export function previewRestore(context: ServiceContext, backup: Backup): RestorePreview {
   const plans = planRestore(context, backup.records);
-  const absentFileNames = listAbsentFileNames(context, plans);
-  const newFileCount = absentFileNames.filter((name) => backup.files.has(name)).length;
   return {
     createdAt: backup.createdAt,
     newCounts: Object.fromEntries(
       plans.map(({ entry, newRecords }) => [entry.name, newRecords.length]),
     ) as RestorePreview['newCounts'],
-    newFileCount,
-    omittedFileCount: absentFileNames.length - newFileCount,
+    ...countFiles(context, backup, plans),
     existingCount: plans.reduce((sum, { existingCount }) => sum + existingCount, 0),
     deletedRecords: listDeletedRecords(context, backup, plans),
     mergeOffers: listCompoundPairs(context, backup.records).map(({ existing, incoming }) => ({

@@ -27,7 +27,7 @@ export function closeBackup(context: ServiceContext): void {
   openBackups.delete(context);
 }
 
-/** Restores the open backup, and returns the number of records added. */
+/** Restores the open backup, and returns the number of records and lab originals added. */
 export async function restoreBackup(
   context: ServiceContext,
   choices: RestoreChoices,

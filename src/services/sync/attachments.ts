@@ -34,7 +34,7 @@ export async function syncAttachments(session: SyncSession): Promise<void> {
   const { context, handle } = session;
   const { db, fileStore } = context;
   const referencedNames = selectAttachmentNames(db);
-  const attachments = selectKnownFiles(db).filter(({ kind }) => kind === 'attachment');
+  const attachments = selectKnownFiles(db, 'attachment');
   const copiesByName = groupBy(attachments, ({ attachmentName }) => attachmentName);
 
   for (const name of referencedNames) {

@@ -1,6 +1,12 @@
 import { selectAttachmentNames } from '@/db/queries/record.queries';
-import { deleteKnownFile, insertKnownFile, selectKnownFiles } from '@/db/queries/syncState.queries';
+import {
+  deleteKnownFile,
+  insertKnownFile,
+  selectKnownFileKeys,
+  selectKnownFiles,
+} from '@/db/queries/syncState.queries';
 import { runInTransaction } from '@/db/runInTransaction';
+import { groupBy } from '@/domain/groupBy';
 import type { SyncFileHeader } from '@/domain/sync/syncFile';
 
 import { applyChanges } from './applyChanges';
@@ -15,24 +21,24 @@ import {
   type SyncSession,
 } from './syncSession';
 
-/** A file that has disappeared deletes nothing here; it can only call for a new snapshot. */
-function forgetMissingFiles(session: SyncSession, fileKeys: ReadonlySet<string>): Set<string> {
+/**
+ * A file that has disappeared deletes nothing here. A snapshot replaces it if it was this device's,
+ * or the last of a device whose changes this device's snapshot may lack.
+ */
+function forgetMissingFiles(session: SyncSession, missingKeys: ReadonlySet<string>): void {
   const { db } = session.context;
-  const knownFiles = selectKnownFiles(db);
-  const missingFiles = knownFiles.filter(({ fileKey }) => !fileKeys.has(fileKey));
-  const { deviceId, snapshotStaleSince } = session.state;
-  // Another device's file names begin with its id, so an unread file shows that it is still there.
-  const hasDeviceLeft = (id: string) =>
-    !knownFiles.some((file) => file.deviceId === id && fileKeys.has(file.fileKey)) &&
-    ![...fileKeys].some((fileKey) => fileKey.includes(id));
-  const isCopyIncomplete = missingFiles.some(
-    (file) =>
-      file.deviceId === deviceId ||
-      (file.deviceId !== null && snapshotStaleSince !== null && hasDeviceLeft(file.deviceId)),
-  );
-  if (isCopyIncomplete) updateSession(session, { needsSnapshot: true });
-  for (const { fileKey } of missingFiles) deleteKnownFile(db, fileKey);
-  return new Set(knownFiles.map(({ fileKey }) => fileKey));
+  const { deviceId: ownDeviceId, snapshotStaleSince } = session.state;
+  const filesByIsMissing = groupBy(selectKnownFiles(db), ({ fileKey }) => missingKeys.has(fileKey));
+  const presentDeviceIds = new Set(filesByIsMissing.get(false)?.map(({ deviceId }) => deviceId));
+  const needsSnapshot = filesByIsMissing
+    .get(true)
+    ?.some(
+      ({ deviceId }) =>
+        deviceId === ownDeviceId ||
+        (deviceId !== null && !presentDeviceIds.has(deviceId) && snapshotStaleSince !== null),
+    );
+  if (needsSnapshot) updateSession(session, { needsSnapshot });
+  for (const fileKey of missingKeys) deleteKnownFile(db, fileKey);
 }
 
 export function issueDeviceId(session: SyncSession): void {
@@ -88,7 +94,7 @@ async function receiveFile(session: SyncSession, fileKey: string): Promise<void>
 /** Reads every file that is not yet known. A file that cannot be read is tried again next time. */
 export async function receiveFiles(session: SyncSession, fileKeys: string[]): Promise<void> {
   const { context } = session;
-  const knownKeys = forgetMissingFiles(session, new Set(fileKeys));
+  const knownKeys = new Set(selectKnownFileKeys(context.db));
   const newKeys = fileKeys.filter((fileKey) => !knownKeys.has(fileKey)).sort();
   for (const [index, fileKey] of newKeys.entries()) {
     session.reportProgress({
@@ -98,5 +104,8 @@ export async function receiveFiles(session: SyncSession, fileKeys: string[]): Pr
     });
     await receiveFile(session, fileKey);
   }
+  const listedKeys = new Set(fileKeys);
+  const missingKeys = new Set([...knownKeys].filter((fileKey) => !listedKeys.has(fileKey)));
+  if (missingKeys.size > 0) forgetMissingFiles(session, missingKeys);
   if (retryPendingChanges(context, session.state.deviceId)) session.hasChangedRecords = true;
 }

@@ -22,9 +22,14 @@ const MAX_CHANGE_FILES = 50;
 /** Bounds how long edited or deleted content stays in this device's files. */
 const MAX_SNAPSHOT_AGE_MS = 14 * DAY_MS;
 
-function isSnapshotDue({ context, state }: SyncSession, ownFiles: KnownFile[]): boolean {
-  if (state.needsSnapshot) return true;
-  if (ownFiles.filter(({ kind }) => kind === 'changes').length >= MAX_CHANGE_FILES) return true;
+function listOwnFiles({ context, state }: SyncSession, kind: 'changes' | 'snapshot'): KnownFile[] {
+  return selectKnownFiles(context.db, kind).filter(({ deviceId }) => deviceId === state.deviceId);
+}
+
+function isSnapshotDue(session: SyncSession): boolean {
+  const { context, state } = session;
+  if (state.needsSnapshot || listOwnFiles(session, 'changes').length >= MAX_CHANGE_FILES)
+    return true;
   if (state.snapshotStaleSince === null) return false;
   // The absolute value covers a clock that was far ahead when the time was stored.
   const ageMs = Math.abs(context.clock.getNow().getTime() - Date.parse(state.snapshotStaleSince));
@@ -47,13 +52,14 @@ export async function sendChanges(session: SyncSession): Promise<void> {
   const { db } = context;
   const replica = { db, deviceId: session.state.deviceId };
   const lastPosition = selectLastOutboxPosition(db);
-  const ownFiles = selectKnownFiles(db).filter(
-    ({ deviceId, kind }) => deviceId === replica.deviceId && kind !== 'attachment',
-  );
 
-  if (isSnapshotDue(session, ownFiles)) {
+  if (isSnapshotDue(session)) {
+    const replacedFiles = [
+      ...listOwnFiles(session, 'snapshot'),
+      ...listOwnFiles(session, 'changes'),
+    ];
     await writeChangeFiles(session, 'snapshot', iterateAllChanges(replica));
-    for (const { fileKey } of ownFiles) await deleteSyncFile(context, handle, fileKey);
+    for (const { fileKey } of replacedFiles) await deleteSyncFile(context, handle, fileKey);
     updateSession(session, { needsSnapshot: false, snapshotStaleSince: null });
   } else if (lastPosition !== null) {
     markSnapshotStale(session);

@@ -4,6 +4,7 @@ import { listScheduledDoses } from '@/services/scheduledDose.service';
 import { answerMergeOffer, getSyncStatus } from '@/services/sync/syncStatus.service';
 
 import type { TestContext } from '../../support/createTestContext';
+import { buildDosesCsv, importFile } from '../../support/importFile';
 import { readRecords, readVialBalances } from '../../support/recordFixtures';
 import { seedCompound, seedVersion } from '../../support/scheduleBuilders';
 import { seedVial } from '../../support/stockBuilders';
@@ -101,4 +102,32 @@ it('renames the incoming compound when both are kept, and does not ask on the ot
   ]);
   expect(readRecords(tablet)).toEqual(readRecords(phone));
   expect(getSyncStatus(phone)?.mergeOffers).toEqual([]);
+});
+
+describe('one file imported on both devices', () => {
+  it('gives one set of records, with no question', async () => {
+    const { phone, tablet } = await createSyncPair();
+    for (const device of [phone, tablet]) await importFile(device, buildDosesCsv(16));
+    await syncAll(phone, tablet);
+
+    const records = readRecords(phone);
+    expect([records.compounds.length, records.dose_logs.length]).toEqual([8, 16]);
+    expect(readRecords(tablet)).toEqual(records);
+    expect(getSyncStatus(phone)?.mergeOffers).toEqual([]);
+  });
+
+  it('gives one set of doses when each device had created the compound itself', async () => {
+    const { phone, tablet } = await createSyncPair();
+    for (const device of [phone, tablet]) {
+      seedCompound(device, { name: 'Compound 0' });
+      await importFile(device, buildDosesCsv(16));
+    }
+    await syncAll(phone, tablet);
+    answerOffer(phone, true);
+    await syncAll(phone, tablet);
+
+    const records = readRecords(phone);
+    expect([records.compounds.length, records.dose_logs.length]).toEqual([8, 16]);
+    expect(readRecords(tablet)).toEqual(records);
+  });
 });
