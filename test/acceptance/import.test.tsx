@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { countRecordsByKind } from '@/db/queries/spreadsheet.queries';
 
 import { DOSE_HEADER, joinLines } from '../support/importFile';
-import { navigateTo, press, renderApp } from '../support/renderApp';
+import { flushUpdates, navigateTo, press, renderApp } from '../support/renderApp';
 
 const DOSES_FILE = joinLines(
   DOSE_HEADER,
@@ -19,6 +19,7 @@ it('acceptance check 11: a second import reports only duplicates and changes no 
   await navigateTo('Data');
   await press(/Import a spreadsheet/);
   await press('Choose a CSV file');
+  await flushUpdates();
   await press('Import 3 entries');
   await screen.findByRole('heading', { name: '3 entries imported' });
   const expectedCounts = { protocol: 1, dose: 3, biometric: 0, lab: 0 };

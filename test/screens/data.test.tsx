@@ -8,7 +8,14 @@ import {
 import type { TestContext } from '../support/createTestContext';
 import { seedImportedDose } from '../support/healthBuilders';
 import { DOSE_HEADER, importFile, joinLines } from '../support/importFile';
-import { navigateTo, pickValue, press, renderApp, typeText } from '../support/renderApp';
+import {
+  flushUpdates,
+  navigateTo,
+  pickValue,
+  press,
+  renderApp,
+  typeText,
+} from '../support/renderApp';
 import { seedCompound } from '../support/scheduleBuilders';
 
 const DOSE_FILE = joinLines(DOSE_HEADER, 'Semaglutide,2027-01-01 08:00,1,mg,taken,Thigh - Left,');
@@ -18,6 +25,7 @@ async function openFile(text: string, seed?: (context: TestContext) => unknown) 
   context.documentPicker.queueDocument('log.csv', text);
   await navigateTo('Import');
   await press('Choose a CSV file');
+  await flushUpdates();
   return context;
 }
 

@@ -78,8 +78,8 @@ describe('rows', () => {
     });
   });
 
-  it('takes units from a row below the header', () => {
-    const { records } = readFile(joinLines('Date,Weight', ',(lb)', '2027-01-04,180'));
+  it.each(['Weight', 'Weight (lb)'])('reads a row of units below the header %s', (header) => {
+    const { records } = readFile(joinLines(`Date,${header}`, ',(lb)', '2027-01-04,180'));
     expect(records).toMatchObject([{ content: { value: 180, unit: 'lb' } }]);
   });
 

@@ -83,7 +83,7 @@ function splitTable(text: string): Spreadsheet {
   const [firstRow] = rows;
   if (!firstRow || !isUnitRow(firstRow)) return { delimiter, headers, rows };
   const headersWithUnits = headers.map((name, index) =>
-    firstRow.cells[index] ? `${name} (${firstRow.cells[index]})` : name,
+    firstRow.cells[index] && !findUnitInHeader(name) ? `${name} (${firstRow.cells[index]})` : name,
   );
   return { delimiter, headers: headersWithUnits, rows: rows.slice(1) };
 }

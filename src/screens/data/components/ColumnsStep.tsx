@@ -75,7 +75,7 @@ export function ColumnsStep({ session, step: { file, options } }: ColumnsStepPro
         </Text>
         <View role="radiogroup" aria-label="Kind of data" className="flex-row flex-wrap gap-2">
           {RECORD_KINDS.map((kind) => (
-            <View key={kind} className="min-w-2/5 grow">
+            <View key={kind} className="grow basis-2/5">
               <Chip
                 icon={RECORD_KIND_ICONS[kind]}
                 label={RECORD_KIND_LABELS[kind]}
