@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 
 import type { RecordTable } from './records';
 
-export type ColumnRules<Table extends RecordTable> = {
+type ColumnRules<Table extends RecordTable> = {
   [Key in keyof Table['$inferSelect']]?: z.ZodTypeAny;
 };
 

@@ -19,7 +19,7 @@ import { sites } from './schema/sites';
 import { vialEvents, vials } from './schema/vials';
 
 /** A foreign key. */
-export interface ParentReference {
+interface ParentReference {
   key: string;
   column: SQLiteColumn;
   parentTableName: RecordTableName;

@@ -4,7 +4,7 @@ export interface PickedDirectory {
   name: string;
 }
 
-export interface DirectoryListing {
+interface DirectoryListing {
   /** Opaque and stable. Android cloud providers do not expose file names. */
   fileKeys: string[];
   /** Replaces the handle that was passed in, which iOS renews after the directory has moved. */

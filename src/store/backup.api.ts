@@ -5,7 +5,7 @@ import { eraseAllData } from '@/services/erase.service';
 import { ALL_TAGS, api, callService } from './api';
 import type { AppThunk } from './createAppStore';
 
-export const backupApi = api.injectEndpoints({
+const backupApi = api.injectEndpoints({
   endpoints: (build) => ({
     getLastBackupDate: build.query({
       queryFn: callService(getLastBackupDate),

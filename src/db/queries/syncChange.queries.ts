@@ -10,7 +10,7 @@ import { syncAuthors, syncPendingChanges } from '../schema/sync';
 import { tombstones } from '../schema/tombstones';
 import { flatMapChunks, RECORDS_PER_STATEMENT } from './record.queries';
 
-export type PendingChange = typeof syncPendingChanges.$inferSelect;
+type PendingChange = typeof syncPendingChanges.$inferSelect;
 export type AwaitedRecord = Pick<PendingChange, 'awaitedTableName' | 'awaitedRecordId'>;
 
 type KeyedTable = typeof syncAuthors | typeof syncPendingChanges | typeof tombstones;

@@ -1,5 +1,3 @@
-import type { z } from 'zod/v3';
-
 import { preferencesSchema } from '../preferences/preferences';
 import type { StoredRecord } from '../sync/recordChange';
 import type { MergeOffer } from '../sync/syncStatus';
@@ -15,7 +13,6 @@ export const backupPreferencesSchema = preferencesSchema.omit({
   areRemindersEnabled: true,
   isAppLockEnabled: true,
 });
-export type BackupPreferences = z.infer<typeof backupPreferencesSchema>;
 
 export type RecordsByTable = Record<RecordTableName, StoredRecord[]>;
 

@@ -22,7 +22,7 @@ const storedLastBackupDate = defineStoredValue(
   z.string().nullable().default(null),
 );
 
-export interface BackupOptions {
+interface BackupOptions {
   includesOriginals: boolean;
 }
 

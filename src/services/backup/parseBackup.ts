@@ -54,7 +54,7 @@ export function assertReadableSize(byteCount: number): void {
   );
 }
 
-function parseJson(text: string): unknown {
+function parseBackupJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
@@ -101,7 +101,7 @@ function decodeFile([name, base64]: [string, string]): [string, Uint8Array] {
 
 /** Validates the whole file. Throws a `UserError` that names the first fault. */
 export function parseBackup(bytes: Uint8Array) {
-  const json = parseJson(legacyHookDecode(bytes, 'utf-8'));
+  const json = parseBackupJson(legacyHookDecode(bytes, 'utf-8'));
   const identity = identitySchema.safeParse(json);
   if (!identity.success) throw createBackupError('notABackup', NOT_A_BACKUP_MESSAGE);
   if (identity.data.version > RECORD_FORMAT_VERSION) {

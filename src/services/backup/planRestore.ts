@@ -18,7 +18,7 @@ import {
 } from '../compoundMerge.service';
 import type { ServiceContext } from '../context';
 
-export interface DeletedEntry {
+interface DeletedEntry {
   record: StoredRecord;
   /** The key of the topmost deleted record above this one, or this record's own key. */
   rootKey: string;
@@ -31,7 +31,7 @@ export interface TablePlan {
   existingCount: number;
 }
 
-export interface CompoundPair {
+interface CompoundPair {
   existing: Compound;
   incoming: CompoundRecord;
 }

@@ -16,7 +16,7 @@ import { sendChanges } from './sendChanges';
 import { getSyncQueue, runExclusively } from './syncQueue';
 import { DirectoryError, listDirectory, updateSession, type SyncSession } from './syncSession';
 
-export interface SyncResult {
+interface SyncResult {
   hasChangedRecords: boolean;
   problem: SyncProblem | null;
 }

@@ -18,13 +18,13 @@ import { runSyncPass } from './runSync.service';
 import { runExclusively } from './syncQueue';
 import { deleteSyncFile, listDirectory, readSyncFile } from './syncSession';
 
-export interface DirectoryChoice {
+interface DirectoryChoice {
   directory: PickedDirectory;
   /** True when another device already syncs through the directory. */
   isJoining: boolean;
 }
 
-export type FileRemoval = 'none' | 'thisDevice' | 'allDevices';
+type FileRemoval = 'none' | 'thisDevice' | 'allDevices';
 
 function createDirectoryError(userMessage: string, cause?: unknown): UserError {
   return new UserError('sync directory is unavailable', { code: 'syncFailed', userMessage, cause });
