@@ -1,8 +1,7 @@
-import { selectMeasurementTuples } from '@/db/queries/biometrics.queries';
+import { selectChartMeasurements } from '@/db/queries/biometricChart.queries';
 import type { BiometricUnit, MeasurementType } from '@/domain/biometrics/biometric';
 import { convertBiometricValue, getDisplayUnit } from '@/domain/biometrics/biometricUnits';
 import type { ChartPoint } from '@/domain/charts/chartPoint';
-import { downsamplePoints } from '@/domain/charts/downsamplePoints';
 import { addDays, type LocalDate } from '@/domain/time/localDate';
 import { toInstant } from '@/domain/time/wallClock';
 
@@ -29,11 +28,12 @@ export function getBiometricChart(
   { type, startDate, endDate }: BiometricChartRequest,
 ): BiometricChart {
   const unit = type === 'bp' ? 'mmHg' : getDisplayUnit(type, getPreferences(context));
-  const points = selectMeasurementTuples(context.db, {
+  const { tuples, entryCount } = selectChartMeasurements(context.db, {
     type,
     startInstant: startDate ? toInstant(startDate, '00:00').toISOString() : undefined,
     endInstant: endDate ? toInstant(addDays(endDate, 1), '00:00').toISOString() : undefined,
-  }).map(([recordedAt, date, valueOrSystolic, unitOrDiastolic]) => ({
+  });
+  const points = tuples.map(([recordedAt, date, valueOrSystolic, unitOrDiastolic]) => ({
     timeMs: Date.parse(recordedAt),
     date,
     values:
@@ -41,5 +41,5 @@ export function getBiometricChart(
         ? [valueOrSystolic, Number(unitOrDiastolic)]
         : [convertBiometricValue(valueOrSystolic, unitOrDiastolic, unit)],
   }));
-  return { unit, points: downsamplePoints(points), entryCount: points.length };
+  return { unit, points, entryCount };
 }

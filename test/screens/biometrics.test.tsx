@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { navigationRef } from '@/navigation/navigationRef';
 import { createBiometric, listLatestBiometrics } from '@/services/biometrics.service';
 
 import type { TestContext } from '../support/createTestContext';
@@ -86,6 +87,13 @@ it('shows the change over the chosen period', async () => {
 
   await press('All', 'radio');
   expect(await screen.findByText('−10.6 kg since 1 Mar 2026')).toBeTruthy();
+});
+
+it('turns off the full-screen back swipe, which would compete with a drag on the chart', async () => {
+  await openWeightDetail();
+  await screen.findByRole('img', { name: /^Weight chart/ });
+
+  expect(navigationRef.getCurrentOptions()).toMatchObject({ fullScreenGestureEnabled: false });
 });
 
 it('speaks the trend and the dose changes', async () => {

@@ -1,3 +1,6 @@
+import { bulkInsertRecords } from '@/db/bulkInsert';
+import { biometrics } from '@/db/schema/biometrics';
+import type { Measurement } from '@/domain/biometrics/biometric';
 import { NO_CHART_COMPOUND_ID } from '@/domain/charts/listDoseChanges';
 import { getBiometricChart } from '@/services/biometricChart.service';
 import {
@@ -81,6 +84,61 @@ describe('getBiometricChart', () => {
     expect(points.map(({ date }) => date)).toEqual(['2027-01-02', '2027-01-03']);
   });
 
+  /** Inserts 3,000 entries, six hours apart, from 1 January 2024. */
+  function seedMeasurements(buildMeasurement: (index: number) => Measurement) {
+    const entries = Array.from({ length: 3_000 }, (_, index) => {
+      const recordedAt = new Date(Date.UTC(2024, 0, 1, index * 6)).toISOString();
+      const timing = { recordedAt, localDate: recordedAt.slice(0, 10), utcOffsetMinutes: 0 };
+      return { id: context.createId(), ...timing, ...buildMeasurement(index) };
+    });
+    bulkInsertRecords(context, biometrics, entries);
+  }
+
+  it('reduces a long history to 500 points, and keeps a peak entered in another unit', () => {
+    seedMeasurements((index) =>
+      index === 1_234
+        ? { type: 'weight', value: 120, unit: 'kg' }
+        : { type: 'weight', value: 180 + (index % 7), unit: 'lb' },
+    );
+    const { points, entryCount } = getBiometricChart(context, { type: 'weight' });
+
+    expect(entryCount).toBe(3_000);
+    expect(points.length).toBeLessThanOrEqual(500);
+    expect(points.map(({ values }) => values)).toContainEqual([120]);
+  });
+
+  it('keeps the peaks of both pressure series', () => {
+    seedMeasurements((index) => ({
+      type: 'bp',
+      systolic: index === 700 ? 190 : 120 + (index % 5),
+      diastolic: index === 2_002 ? 40 : 80,
+    }));
+    const values = getBiometricChart(context, { type: 'bp' }).points.flatMap(
+      (point) => point.values,
+    );
+
+    expect(values.length).toBeLessThanOrEqual(500);
+    expect(values).toEqual(expect.arrayContaining([190, 40]));
+  });
+
+  it('starts and ends a reduced chart with the first and last entry of the range', () => {
+    seedMeasurements((index) => ({ type: 'weight', value: 80 + (index % 7), unit: 'kg' }));
+    const range = { startDate: '2024-03-01', endDate: '2025-02-28' };
+    const { points } = getBiometricChart(context, { type: 'weight', ...range });
+
+    expect([points[0]?.timeMs, points.at(-1)?.timeMs]).toEqual([
+      Date.UTC(2024, 2, 1),
+      Date.UTC(2025, 1, 28, 18),
+    ]);
+  });
+
+  it('has no points without entries', () => {
+    expect(getBiometricChart(context, { type: 'glucose' })).toMatchObject({
+      points: [],
+      entryCount: 0,
+    });
+  });
+
   it('returns two series for blood pressure', () => {
     createBiometric(context, {
       type: 'bp',
@@ -108,6 +166,33 @@ describe('getDoseChanges', () => {
     seedVersion(context, id, { startDate: '2026-10-10', doseMicros: 250_000, slots: ['night'] });
     seedVersion(context, id, { startDate: '2026-11-02', doseMicros: 500_000 });
     seedVersion(context, id, { startDate: '2027-02-01', doseMicros: 1_000_000 });
+
+    expect(listChanges()).toEqual([['2026-11-02', 500_000]]);
+  });
+
+  it('marks the first dose on the day that the schedule starts', () => {
+    const { id } = seedCompound(context);
+    seedVersion(context, id, {
+      effectiveDate: '2026-10-20',
+      startDate: '2026-11-02',
+      doseMicros: 250_000,
+    });
+
+    expect(listChanges()).toEqual([['2026-11-02', 250_000]]);
+  });
+
+  it('marks no dose that was replaced before the schedule started', () => {
+    const { id } = seedCompound(context);
+    seedVersion(context, id, {
+      effectiveDate: '2026-10-20',
+      startDate: '2026-11-02',
+      doseMicros: 250_000,
+    });
+    seedVersion(context, id, {
+      effectiveDate: '2026-10-25',
+      startDate: '2026-11-02',
+      doseMicros: 500_000,
+    });
 
     expect(listChanges()).toEqual([['2026-11-02', 500_000]]);
   });

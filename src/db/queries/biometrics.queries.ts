@@ -1,6 +1,6 @@
-import { and, between, desc, eq, gte, lt } from 'drizzle-orm';
+import { and, between, desc, eq } from 'drizzle-orm';
 
-import type { Biometric, BiometricType, BiometricUnit } from '@/domain/biometrics/biometric';
+import type { Biometric, BiometricType } from '@/domain/biometrics/biometric';
 import type { DateRange, LocalDate } from '@/domain/time/localDate';
 import type { IsoInstant } from '@/domain/time/wallClock';
 
@@ -69,48 +69,3 @@ export function hasBiometricAt(db: Database, type: BiometricType, recordedAt: Is
   const condition = and(eq(biometrics.type, type), eq(biometrics.recordedAt, recordedAt));
   return db.select({ id: biometrics.id }).from(biometrics).where(condition).get() !== undefined;
 }
-
-interface MeasurementFilter {
-  type: BiometricType;
-  /** Inclusive. */
-  startInstant?: IsoInstant;
-  /** Exclusive. */
-  endInstant?: IsoInstant;
-}
-
-/**
- * Oldest first. Returns tuples because an unbounded range can hold 50,000 rows, and Drizzle's
- * row mapping would take longer than the query.
- */
-export function selectMeasurementTuples(
-  db: Database,
-  { type, startInstant, endInstant }: MeasurementFilter,
-) {
-  const { recordedAt, localDate, value, unit, systolic, diastolic } = biometrics;
-  const isPressure = type === 'bp';
-  const rows = db
-    .select({
-      recordedAt,
-      localDate,
-      first: isPressure ? systolic : value,
-      second: isPressure ? diastolic : unit,
-    })
-    .from(biometrics)
-    .where(
-      and(
-        eq(biometrics.type, type),
-        startInstant === undefined ? undefined : gte(recordedAt, startInstant),
-        endInstant === undefined ? undefined : lt(recordedAt, endInstant),
-      ),
-    )
-    .orderBy(recordedAt)
-    .values();
-  return rows as MeasurementTuple[];
-}
-
-type MeasurementTuple = [
-  recordedAt: IsoInstant,
-  localDate: LocalDate,
-  valueOrSystolic: number,
-  unitOrDiastolic: BiometricUnit | number,
-];

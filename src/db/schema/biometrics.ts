@@ -20,7 +20,15 @@ export const biometrics = sqliteTable(
     utcOffsetMinutes: integer('utc_offset_minutes').notNull(),
   },
   (table) => [
-    index('biometrics_by_type').on(table.type, table.recordedAt),
+    // The value columns let a chart find its extremes without reading the table.
+    index('biometrics_by_type').on(
+      table.type,
+      table.recordedAt,
+      table.value,
+      table.unit,
+      table.systolic,
+      table.diastolic,
+    ),
     index('biometrics_by_local_date').on(table.localDate, table.recordedAt),
   ],
 );

@@ -13,6 +13,20 @@ function listExtremes<Point extends ChartPoint>(bucket: Point[], seriesIndex: nu
 }
 
 /**
+ * The length of the equal intervals from `startMs` through `endMs` whose extremes fit in a chart,
+ * or null when all `pointCount` points fit.
+ */
+export function getBucketDurationMs(
+  { startMs, endMs, pointCount }: { startMs: number; endMs: number; pointCount: number },
+  seriesCount: number,
+): number | null {
+  const maxPointCount = MAX_DRAWN_VALUE_COUNT / seriesCount;
+  if (pointCount <= maxPointCount) return null;
+  const bucketCount = Math.floor((maxPointCount - 2) / (2 * seriesCount));
+  return Math.ceil((endMs - startMs + 1) / bucketCount);
+}
+
+/**
  * Keeps the first and last point, and each series' minimum and maximum in each of equal time
  * intervals, so that no peak is lost and no value is invented. `points` must be in time order.
  */
@@ -20,12 +34,10 @@ export function downsamplePoints<Point extends ChartPoint>(points: Point[]): Poi
   const first = points[0];
   const last = points.at(-1);
   if (!first || !last) return points;
-  const seriesCount = first.values.length;
-  const maxPointCount = MAX_DRAWN_VALUE_COUNT / seriesCount;
-  if (points.length <= maxPointCount) return points;
+  const extent = { startMs: first.timeMs, endMs: last.timeMs, pointCount: points.length };
+  const bucketMs = getBucketDurationMs(extent, first.values.length);
+  if (bucketMs === null) return points;
 
-  const bucketCount = Math.floor((maxPointCount - 2) / (2 * seriesCount));
-  const bucketMs = (last.timeMs - first.timeMs + 1) / bucketCount;
   const buckets = groupBy(points, ({ timeMs }) => Math.floor((timeMs - first.timeMs) / bucketMs));
   const extremes = [...buckets.values()].flatMap((bucket) =>
     first.values.flatMap((_, seriesIndex) => listExtremes(bucket, seriesIndex)),

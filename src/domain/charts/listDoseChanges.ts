@@ -20,9 +20,14 @@ export function listDoseChanges(
   versions: readonly ScheduleVersion[],
   { startDate, endDate }: DateRange,
 ): DatedDose[] {
-  const scheduledDoses = buildTimeline(versions)
-    .filter(({ isPaused, effectiveDate }) => !isPaused || effectiveDate < startDate)
-    .map(({ effectiveDate, doseMicros }) => ({ date: effectiveDate, doseMicros }));
+  const scheduledDoses = buildTimeline(versions).flatMap((version, index, timeline) => {
+    const { effectiveDate, isPaused, doseMicros } = version;
+    if (isPaused) return effectiveDate < startDate ? { date: effectiveDate, doseMicros } : [];
+    // A version can take effect before its schedule starts, and be replaced before its first dose.
+    const date = version.startDate > effectiveDate ? version.startDate : effectiveDate;
+    const nextVersion = timeline[index + 1];
+    return nextVersion && nextVersion.effectiveDate <= date ? [] : { date, doseMicros };
+  });
   return [...unscheduledDoses, ...scheduledDoses]
     .filter((dose, index, doses) => dose.doseMicros !== doses[index - 1]?.doseMicros)
     .filter(({ date }) => date >= startDate && date <= endDate);
