@@ -4,8 +4,8 @@ import { navigateTo, pressButton } from '../support/openApp';
 import type { Scene } from '../support/scene';
 
 const openLabs = (page: Page) => navigateTo(page, 'Labs');
-const openMarker = (printedName: string) => (page: Page) =>
-  navigateTo(page, 'LabMarker', { printedName });
+const openMarker = (qualifiedName: string) => (page: Page) =>
+  navigateTo(page, 'LabMarker', { qualifiedName });
 
 async function openReports(page: Page) {
   await openLabs(page);
@@ -50,7 +50,7 @@ export default [
   },
   { name: 'labs-marker-limit', data: 'stack', prepare: openMarker('ESTRADIOL') },
   { name: 'labs-marker-two-units', data: 'stack', prepare: openMarker('Vitamin D') },
-  { name: 'labs-marker-text', data: 'stack', prepare: openMarker('Protein, urine') },
+  { name: 'labs-marker-text', data: 'stack', prepare: openMarker('Protein, urine (qualitative)') },
   {
     name: 'labs-marker-name',
     data: 'stack',

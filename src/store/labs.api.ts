@@ -14,7 +14,7 @@ import {
 
 import { api, callService } from './api';
 
-const labsApi = api.injectEndpoints({
+export const labsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listLabReports: build.query({ queryFn: callService(listLabReports), providesTags: ['Lab'] }),
     getLabReport: build.query({ queryFn: callService(getLabReport), providesTags: ['Lab'] }),

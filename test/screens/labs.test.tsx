@@ -182,14 +182,31 @@ it('shows the time since the last dose beside a result', async () => {
       seedImportedDose(context, seedCompound(context).id, '2026-11-27T21:00');
     },
   });
-  await navigateTo('LabMarker', { printedName: 'Lipoprotein (a)' });
+  await navigateTo('LabMarker', { qualifiedName: 'Lipoprotein (a)' });
 
   expect(await screen.findByText('3 days 12 h after Semaglutide 1 mg')).toBeTruthy();
 });
 
+it('lists a long history a page at a time, and charts all of it', async () => {
+  await renderApp({
+    isPaid: true,
+    seed(context) {
+      for (let year = 2014; year <= 2026; year += 1) {
+        createLabReport(context, buildLabReport(`${year}-06-01`, [buildLabRow('TSH', '1.2')]));
+      }
+    },
+  });
+  await navigateTo('LabMarker', { qualifiedName: 'TSH' });
+  expect(await screen.findByRole('img', { name: /13 results/ })).toBeTruthy();
+  expect(screen.queryByText('1 Jun 2014')).toBeNull();
+
+  await press('Show older results');
+  expect(await screen.findByText('1 Jun 2014')).toBeTruthy();
+});
+
 it('merges two markers into one trend that keeps each printed unit', async () => {
   await renderApp({ isPaid: true, seed: seedReports });
-  await navigateTo('LabMarker', { printedName: 'Testo' });
+  await navigateTo('LabMarker', { qualifiedName: 'Testo' });
   await press('Rename or merge');
   await press(/Merge into another marker/);
   await press(/Testosterone, total/, 'radio');
@@ -201,7 +218,7 @@ it('merges two markers into one trend that keeps each printed unit', async () =>
 
 it('renames a marker', async () => {
   await renderApp({ isPaid: true, seed: seedReports });
-  await navigateTo('LabMarker', { printedName: 'Lipoprotein (a)' });
+  await navigateTo('LabMarker', { qualifiedName: 'Lipoprotein (a)' });
   await press('Rename or merge');
   await typeText('Name', 'Lp(a)');
   await press('Save name');

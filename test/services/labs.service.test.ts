@@ -30,6 +30,8 @@ function seedResult(date: string, ...cells: Parameters<typeof buildLabRow>): str
 }
 
 const listMarkerNames = () => listLatestMarkers(context).map(({ displayName }) => displayName);
+const getDetail = (qualifiedName: string) =>
+  getMarkerDetail(context, { qualifiedName, resultLimit: 10 });
 
 describe('reports', () => {
   const ROWS = [
@@ -88,7 +90,7 @@ describe('reports', () => {
     for (const write of [
       () => createLabReport(context, input),
       () => updateLabReport(context, { reportId, input }),
-      () => renameMarker(context, { printedName: 'Protein', displayName: 'Urine protein' }),
+      () => renameMarker(context, { qualifiedName: 'Protein', displayName: 'Urine protein' }),
     ]) {
       expect(write).toThrow(expect.objectContaining({ code: 'upgradeRequired' }));
     }
@@ -101,7 +103,7 @@ describe('markers', () => {
   it('joins 500 ng/dL and 17.3 nmol/L in one flat trend, and keeps each printed unit', () => {
     seedResult('2026-06-01', 'TESTOSTERONE, TOTAL, MS', '500', 'ng/dL', '250-1100');
     seedResult('2026-12-01', 'Serum testosterone level', '17.3', 'nmol/L', '8.6-29');
-    const { results, trends } = getMarkerDetail(context, 'TESTOSTERONE, TOTAL, MS');
+    const { results, trends } = getDetail('TESTOSTERONE, TOTAL, MS');
 
     expect(listMarkerNames()).toEqual(['Testosterone, total']);
     expect(results.map(({ unit }) => unit)).toEqual(['nmol/L', 'ng/dL']);
@@ -119,7 +121,7 @@ describe('markers', () => {
   it('plots <10 at its bound with its comparator, flagged normal against <14', () => {
     seedResult('2026-12-01', 'Lipoprotein (a)', '<10', 'nmol/L', '<14');
 
-    expect(getMarkerDetail(context, 'Lipoprotein (a)').trends[0]?.points).toMatchObject([
+    expect(getDetail('Lipoprotein (a)').trends[0]?.points).toMatchObject([
       { values: [10], comparator: '<', flag: 'normal' },
     ]);
   });
@@ -127,9 +129,9 @@ describe('markers', () => {
   it('keeps unconvertible units in separate trends, and text results in none', () => {
     seedResult('2026-03-01', 'Vitamin D', '24', 'ng/mL');
     seedResult('2026-06-01', 'Vitamin D', '80', 'nmol/L');
-    seedResult('2026-09-01', 'Vitamin D', 'SEE NOTE:');
+    seedResult('2026-09-01', 'Vitamin D', 'SEE NOTE:', '', '30-100');
 
-    expect(getMarkerDetail(context, 'Vitamin D').trends).toMatchObject([
+    expect(getDetail('Vitamin D').trends).toMatchObject([
       { unit: 'nmol/L', points: [{ values: [80] }] },
       { unit: 'ng/mL', points: [{ values: [24] }] },
     ]);
@@ -142,14 +144,14 @@ describe('markers', () => {
     expect(listLatestMarkers(context)).toMatchObject([{ latestResult: { value: 48 } }]);
   });
 
-  it('lists the first row when a report repeats a name', () => {
-    const rows = [
-      buildLabRow('Glucose', '115', 'mg/dL', '65-99'),
-      buildLabRow('Glucose', 'negative'),
-    ];
-    createLabReport(context, buildLabReport('2026-12-01', rows));
+  it('lists a marker that the newest report lacks', () => {
+    seedResult('2026-03-01', 'TSH', '2.1');
+    seedResult('2026-06-01', 'TSH', '1.2');
+    seedResult('2026-12-01', 'Hematocrit', '48', '%');
 
-    expect(listLatestMarkers(context)).toMatchObject([{ latestResult: { flag: 'high' } }]);
+    expect(listLatestMarkers(context).map(({ latestResult }) => latestResult.value)).toEqual([
+      48, 1.2,
+    ]);
   });
 
   it('gives the time since the last taken dose of each compound before the draw', () => {
@@ -163,9 +165,7 @@ describe('markers', () => {
     createLabReport(context, buildLabReport('2026-12-01', rows, { time: '09:00' }));
     createLabReport(context, buildLabReport('2026-11-29', rows));
 
-    expect(
-      getMarkerDetail(context, 'Estradiol').results.map((result) => result.precedingDoses),
-    ).toMatchObject([
+    expect(getDetail('Estradiol').results.map((result) => result.precedingDoses)).toMatchObject([
       [
         { compoundName: 'Semaglutide', elapsedMs: 12 * HOUR_MS },
         { compoundName: 'Testosterone', elapsedMs: 72 * HOUR_MS },
@@ -175,19 +175,71 @@ describe('markers', () => {
   });
 });
 
+describe('two tests under one printed name', () => {
+  it.each([
+    ['negative', '', ''],
+    ['250', 'mg/dL', 'Negative'],
+  ])('keeps urine glucose %s out of the blood glucose marker', (...urineCells) => {
+    seedResult('2026-06-01', 'Glucose', '115', 'mg/dL', '65-99');
+    seedResult('2026-12-01', 'Glucose', ...urineCells);
+
+    expect(listMarkerNames()).toEqual(['Glucose (qualitative)', 'Glucose']);
+    expect(getDetail('Glucose').results).toMatchObject([{ value: 115 }]);
+  });
+
+  it('keeps a percentage apart from a count, and joins it with the name printed with %', () => {
+    const rows = [buildLabRow('Lymphocytes', '32', '%'), buildLabRow('Lymphocytes', '1.9', '/nl')];
+    createLabReport(context, buildLabReport('2026-12-01', rows));
+    seedResult('2026-06-01', 'Lymphocytes %', '30', '%');
+
+    expect(listMarkerNames()).toEqual(['Lymphocytes %', 'Lymphocytes']);
+    expect(getDetail('Lymphocytes %').results).toMatchObject([{ value: 32 }, { value: 30 }]);
+  });
+
+  it('joins a percentage with the unit that it converts to', () => {
+    seedResult('2026-06-01', 'Hematocrit', '0.45', 'L/L');
+    seedResult('2026-12-01', 'Hematocrit', '48', '%');
+
+    expect(listMarkerNames()).toEqual(['Hematocrit']);
+  });
+
+  it('adds no suffix to a name that only one test has', () => {
+    seedResult('2026-12-01', 'Ketones', 'negative');
+    seedResult('2026-06-01', 'RDW', '13', '%');
+
+    expect(listMarkerNames()).toEqual(['Ketones', 'RDW']);
+  });
+
+  it('does not apply the rename of one test to the other', () => {
+    seedResult('2026-06-01', 'Glucose', 'negative');
+    renameMarker(context, { qualifiedName: 'Glucose (qualitative)', displayName: 'Urine glucose' });
+    seedResult('2026-12-01', 'Glucose', '90', 'mg/dL');
+
+    expect(listMarkerNames()).toEqual(['Glucose', 'Urine glucose']);
+  });
+
+  it('lets the user merge them', () => {
+    seedResult('2026-06-01', 'PSA', '0.4', 'ng/mL');
+    seedResult('2026-12-01', 'PSA', 'undetectable');
+    renameMarker(context, { qualifiedName: 'PSA (qualitative)', displayName: 'PSA' });
+
+    expect(getDetail('PSA').results).toHaveLength(2);
+  });
+});
+
 describe('merging and renaming', () => {
   beforeEach(() => {
     seedResult('2026-06-01', 'Testo', '500', 'ng/dL');
     seedResult('2026-12-01', 'Testosterone, Serum', '17.3', 'nmol/L');
-    renameMarker(context, { printedName: 'Testo', displayName: 'Testosterone, total' });
+    renameMarker(context, { qualifiedName: 'Testo', displayName: 'Testosterone, total' });
   });
 
   it('converts a merged name with the factors of the marker that it joined', () => {
-    expect(getMarkerDetail(context, 'Testo').trends).toMatchObject([{ points: { length: 2 } }]);
+    expect(getDetail('Testo').trends).toMatchObject([{ points: { length: 2 } }]);
   });
 
   it('keeps a merge, and names later results, after a rename', () => {
-    renameMarker(context, { printedName: 'Testo', displayName: 'Total T' });
+    renameMarker(context, { qualifiedName: 'Testo', displayName: 'Total T' });
     seedResult('2027-01-02', 'TESTOSTERONE, TOTAL, MS', '640', 'ng/dL');
 
     expect(listMarkerNames()).toEqual(['Total T']);
@@ -202,8 +254,8 @@ describe('merging and renaming', () => {
   it('converts nothing when two different substances are merged', () => {
     seedResult('2026-06-01', 'Glucose', '90', 'mg/dL');
     seedResult('2026-12-01', 'LDL', '2.6', 'mmol/L');
-    renameMarker(context, { printedName: 'LDL', displayName: 'Glucose' });
+    renameMarker(context, { qualifiedName: 'LDL', displayName: 'Glucose' });
 
-    expect(getMarkerDetail(context, 'Glucose').trends).toHaveLength(2);
+    expect(getDetail('Glucose').trends).toHaveLength(2);
   });
 });

@@ -61,7 +61,7 @@ CREATE TABLE `biometrics` (
 	`utc_offset_minutes` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `biometrics_by_type` ON `biometrics` (`type`,`recorded_at`);--> statement-breakpoint
+CREATE INDEX `biometrics_by_type` ON `biometrics` (`type`,`recorded_at`,`value`,`unit`,`systolic`,`diastolic`);--> statement-breakpoint
 CREATE INDEX `biometrics_by_local_date` ON `biometrics` (`local_date`,`recorded_at`);--> statement-breakpoint
 CREATE TABLE `compound_merges` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -132,11 +132,12 @@ CREATE TABLE `lab_markers` (
 	`ref_high` real,
 	`printed_flag` text,
 	`flag` text NOT NULL,
+	`kind` text NOT NULL,
 	FOREIGN KEY (`report_id`) REFERENCES `lab_reports`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
 CREATE INDEX `lab_markers_by_report` ON `lab_markers` (`report_id`,`row_index`);--> statement-breakpoint
-CREATE INDEX `lab_markers_by_name` ON `lab_markers` (`name`);--> statement-breakpoint
+CREATE INDEX `lab_markers_by_name` ON `lab_markers` (`name`,`kind`,`report_id`);--> statement-breakpoint
 CREATE TABLE `lab_reports` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,

@@ -1,6 +1,13 @@
-import { count, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { count, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 
-import type { LabMarker, LabMarkerAlias, LabReport, LabResult } from '@/domain/labs/labReport';
+import {
+  RESULT_KINDS,
+  type LabMarker,
+  type LabMarkerAlias,
+  type LabReport,
+  type LabResult,
+  type ResultKind,
+} from '@/domain/labs/labReport';
 
 import type { Database } from '../database';
 import { createRecordNotFoundError } from '../records';
@@ -53,38 +60,43 @@ export function selectLabReportSummaries(db: Database, limit: number) {
     .all();
 }
 
-export function selectPrintedNames(db: Database): string[] {
-  return db
-    .selectDistinct({ name: labMarkers.name })
-    .from(labMarkers)
-    .all()
-    .map(({ name }) => name);
-}
-
-/** The latest result of each printed name, in no particular order. */
-export function selectLatestResults(db: Database): LabResult[] {
-  // With max(), SQLite takes the other columns of a group from the row that has the maximum.
-  // When a report repeats a name, as for blood and urine glucose, its first row ranks highest.
-  const latestDraw = sql`max(printf(
-    '%s %s %06d', ${labReports.date}, ${labReports.collectedAt}, 999999 - ${labMarkers.rowIndex}
-  ))`;
-  return db
-    .select({ result: resultColumns, latestDraw })
-    .from(labMarkers)
-    .innerJoin(labReports, eq(labReports.id, labMarkers.reportId))
-    .groupBy(labMarkers.name)
-    .all()
-    .map(({ result }) => result);
-}
-
-/** In no particular order. */
-export function selectResultsByName(db: Database, printedNames: string[]): LabResult[] {
+function selectResults(db: Database, condition: SQL): LabResult[] {
   return db
     .select(resultColumns)
     .from(labMarkers)
     .innerJoin(labReports, eq(labReports.id, labMarkers.reportId))
-    .where(inArray(labMarkers.name, printedNames))
+    .where(condition)
     .all();
+}
+
+/** Skips through `lab_markers_by_name` with one seek per name, however many results each has. */
+const DISTINCT_NAMES = sql`names(name) as (
+  select min(name) from lab_markers
+  union all
+  select (select min(name) from lab_markers where name > names.name) from names where name is not null
+)`;
+
+/** Walks the reports from the newest and stops at the first that has `names.name`. */
+function selectLatestResultIds(kind: ResultKind): SQL {
+  return sql`select (
+    select marker.id from lab_reports report cross join lab_markers marker
+    where marker.name = names.name and marker.kind = ${kind} and marker.report_id = report.id
+    order by report.date desc, report.collected_at desc, marker.row_index limit 1
+  ) from names where exists (select 1 from lab_markers where name = names.name and kind = ${kind})`;
+}
+
+/** The latest result of each pair of printed name and kind, in no particular order. */
+export function selectLatestResults(db: Database): LabResult[] {
+  const resultIds = sql.join(RESULT_KINDS.map(selectLatestResultIds), sql` union all `);
+  return selectResults(
+    db,
+    sql`${labMarkers.id} in (with recursive ${DISTINCT_NAMES} ${resultIds})`,
+  );
+}
+
+/** In no particular order. */
+export function selectResultsByName(db: Database, printedNames: string[]): LabResult[] {
+  return selectResults(db, inArray(labMarkers.name, printedNames));
 }
 
 /** Oldest first; `id` breaks ties, so that every device resolves a conflict alike. */

@@ -1,6 +1,6 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { COMPARATORS, LAB_FLAGS, LAB_SOURCES } from '@/domain/labs/labReport';
+import { COMPARATORS, LAB_FLAGS, LAB_SOURCES, RESULT_KINDS } from '@/domain/labs/labReport';
 
 import { recordColumns } from '../recordColumns';
 
@@ -38,10 +38,11 @@ export const labMarkers = sqliteTable(
     refHigh: real('ref_high'),
     printedFlag: text('printed_flag'),
     flag: text('flag', { enum: LAB_FLAGS }).notNull(),
+    kind: text('kind', { enum: RESULT_KINDS }).notNull(),
   },
   (table) => [
     index('lab_markers_by_report').on(table.reportId, table.rowIndex),
-    index('lab_markers_by_name').on(table.name),
+    index('lab_markers_by_name').on(table.name, table.kind, table.reportId),
   ],
 );
 

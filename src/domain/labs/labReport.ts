@@ -8,6 +8,10 @@ export type LabSource = (typeof LAB_SOURCES)[number];
 export const LAB_FLAGS = ['low', 'normal', 'high', 'unknown'] as const;
 export type LabFlag = (typeof LAB_FLAGS)[number];
 
+/** Tells apart two tests that a report prints under one name, such as blood and urine glucose. */
+export const RESULT_KINDS = ['quantity', 'percentage', 'qualitative'] as const;
+export type ResultKind = (typeof RESULT_KINDS)[number];
+
 export const COMPARATORS = ['<', '<=', '>', '>='] as const;
 export type Comparator = (typeof COMPARATORS)[number];
 
@@ -46,6 +50,7 @@ export interface ParsedLabRow extends PrintedLabRow {
   refLow: number | null;
   refHigh: number | null;
   flag: LabFlag;
+  kind: ResultKind;
 }
 
 /** One result in one report. */
@@ -55,9 +60,10 @@ export interface LabMarker extends ParsedLabRow {
   rowIndex: number;
 }
 
-/** Shows the marker printed as `printedName` under `displayName`. Equal display names merge. */
+/** Shows a marker under `displayName`. Equal display names merge. */
 export interface LabMarkerAlias {
   id: string;
+  /** As returned by `getQualifiedName`. */
   printedName: string;
   displayName: string;
 }

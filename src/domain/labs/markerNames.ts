@@ -1,5 +1,5 @@
 import { KNOWN_MARKERS, type KnownMarker } from './knownMarkers';
-import type { LabMarkerAlias } from './labReport';
+import type { LabMarkerAlias, ParsedLabRow } from './labReport';
 
 /** Keeps `%`, `#`, `+` and `/`, which tell a percentage, a count and a ratio apart. */
 function normalizeMarkerName(name: string): string {
@@ -32,22 +32,49 @@ export function getMarkerKey(name: string): string {
   return normalizeMarkerName(findKnownMarker(name)?.name ?? name);
 }
 
+type NamedResult = Pick<ParsedLabRow, 'name' | 'kind'>;
+
+/** The printed name, with a suffix for a result that cannot continue a trend of quantities. */
+export function getQualifiedName({ name, kind }: NamedResult): string {
+  if (kind === 'qualitative') return `${name} (qualitative)`;
+  const needsSuffix =
+    kind === 'percentage' && !name.includes('%') && !findKnownMarker(name)?.conversions?.['%'];
+  return needsSuffix ? `${name} %` : name;
+}
+
 export interface MarkerIdentity {
   /** Equal for all results of one marker, after the user's merges. */
   key: string;
   displayName: string;
 }
 
-/** `aliases` must be ordered oldest first: the last one for a marker applies. */
-export function createMarkerResolver(aliases: readonly LabMarkerAlias[]) {
+export type MarkerResolver = (qualifiedName: string) => MarkerIdentity;
+
+/**
+ * `aliases` must be ordered oldest first: the last one for a marker applies. `results` must hold
+ * every stored pair of name and kind, since a suffix is shown only where two tests share a name.
+ */
+export function createMarkerResolver(
+  aliases: readonly LabMarkerAlias[],
+  results: readonly NamedResult[] = [],
+): MarkerResolver {
   const displayNamesByKey = new Map(
     aliases.map(({ printedName, displayName }) => [getMarkerKey(printedName), displayName]),
   );
-  return function resolveMarker(printedName: string): MarkerIdentity {
+  const namesByQualifiedName = new Map(
+    results.map((result) => [getQualifiedName(result), result.name]),
+  );
+  const qualifiedKeys = new Set([...namesByQualifiedName.keys()].map(getMarkerKey));
+
+  function getDefaultName(qualifiedName: string): string {
+    const printedName = namesByQualifiedName.get(qualifiedName) ?? qualifiedName;
+    const name = qualifiedKeys.has(getMarkerKey(printedName)) ? qualifiedName : printedName;
+    return findKnownMarker(name)?.name ?? name;
+  }
+
+  return (qualifiedName) => {
     const displayName =
-      displayNamesByKey.get(getMarkerKey(printedName)) ??
-      findKnownMarker(printedName)?.name ??
-      printedName;
+      displayNamesByKey.get(getMarkerKey(qualifiedName)) ?? getDefaultName(qualifiedName);
     return { key: getMarkerKey(displayName), displayName };
   };
 }

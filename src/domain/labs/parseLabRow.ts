@@ -1,6 +1,6 @@
 import type { DecimalSeparator } from '../amount/parseDecimal';
 import { computeLabFlag } from './computeLabFlag';
-import type { ParsedLabRow, PrintedLabRow } from './labReport';
+import type { ParsedLabRow, PrintedLabRow, ResultKind } from './labReport';
 import { parseLabValue } from './parseLabValue';
 import { parseReferenceRange } from './parseReferenceRange';
 
@@ -9,11 +9,27 @@ export const MAX_LAB_VALUE_LENGTH = 200;
 export const MAX_LAB_RANGE_LENGTH = 500;
 export const MAX_LAB_ROW_COUNT = 300;
 
+/** A urine strip prints a number for a positive result, but its range still reads "negative". */
+const QUALITATIVE_RANGE_PATTERN = /^n[eé]g/i;
+
+function getResultKind({
+  value,
+  unit,
+  rangeText,
+  refLow,
+  refHigh,
+}: Omit<ParsedLabRow, 'kind'>): ResultKind {
+  const hasBounds = refLow !== null || refHigh !== null;
+  if (!hasBounds && (value === null || QUALITATIVE_RANGE_PATTERN.test(rangeText)))
+    return 'qualitative';
+  return unit.startsWith('%') ? 'percentage' : 'quantity';
+}
+
 /** Adds the parsed value, the bounds and the flag to a row, and keeps its printed text. */
 export function parseLabRow(row: PrintedLabRow, decimalSeparator: DecimalSeparator): ParsedLabRow {
   const labValue = parseLabValue(row.valueText, decimalSeparator);
   const range = parseReferenceRange(row.rangeText, decimalSeparator, row.rangeIndex);
-  return {
+  const parsedRow = {
     name: row.name.trim(),
     valueText: row.valueText.trim(),
     value: labValue?.value ?? null,
@@ -26,4 +42,5 @@ export function parseLabRow(row: PrintedLabRow, decimalSeparator: DecimalSeparat
     printedFlag: row.printedFlag,
     flag: labValue && range ? computeLabFlag(labValue, range) : 'unknown',
   };
+  return { ...parsedRow, kind: getResultKind(parsedRow) };
 }

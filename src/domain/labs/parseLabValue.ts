@@ -14,9 +14,9 @@ const VALUE_PATTERN = new RegExp(
   `^(${COMPARATOR_SOURCE})? ?(${NUMBER_SOURCE}) ?(${UNIT_SOURCE})?$`,
   'i',
 );
-/** Printed flags and remarks. A sign after one digit is a grade, as in `2+`, and is not removed. */
+/** Printed flags and remarks. The sign of a grade (`2+`) and the hours of `mg/24 h` are neither. */
 const ANNOTATION_PATTERN =
-  /\((?:calc|[HL+-])\)|(?<=[\d ])(?:HH?|LL?|High|Low)(?![\w/])|[*↑↓!]+$|(?<=\d[.,]?\d ?)[+-]+$/gi;
+  /\((?:calc|[HL+-])\)|(?<=[\d ])(?<!\/ ?\d+ ?)(?:HH?|LL?|High|Low)(?![\w/])|[*↑↓!]+$|(?<=\d[.,]?\d ?)[+-]+$/gi;
 /** Text after a number that makes it an interval or an exponent, as in `3 to 5` and `1e3`. */
 const SECOND_NUMBER_PATTERN = /^(?:to|bis|or|e) ?[-+]?\d/i;
 

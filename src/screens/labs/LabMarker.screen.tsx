@@ -1,5 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import TestTubes from 'lucide-react-native/icons/test-tubes';
+import { useState } from 'react';
 
 import { useFeatureAccess } from '@/components/billing/useFeatureAccess';
 import { Button } from '@/components/Button';
@@ -17,7 +18,9 @@ import { MarkerChartCard } from './components/MarkerChartCard';
 import { ResultRow } from './components/ResultRow';
 import { MarkerNameSheet } from './MarkerName.sheet';
 
-function MarkerContent({ marker }: { marker: MarkerDetail }) {
+const PAGE_SIZE = 12;
+
+function MarkerContent({ marker, onShowOlder }: { marker: MarkerDetail; onShowOlder: () => void }) {
   const hasUntimedResult = marker.results.some(({ collectedAt }) => collectedAt === null);
   const drawTimeHint = hasUntimedResult
     ? ' Add a report’s draw time to see how long after each dose it was.'
@@ -34,13 +37,17 @@ function MarkerContent({ marker }: { marker: MarkerDetail }) {
           <ResultRow key={result.id} result={result} />
         ))}
       </ListSection>
+      {marker.resultCount > marker.results.length && (
+        <Button label="Show older results" variant="secondary" onPress={onShowOlder} />
+      )}
     </>
   );
 }
 
 export function LabMarkerScreen({ route, navigation }: ScreenProps<'LabMarker'>) {
-  const { printedName } = route.params;
-  const query = useGetMarkerDetailQuery(printedName);
+  const { qualifiedName } = route.params;
+  const [resultLimit, setResultLimit] = useState(PAGE_SIZE);
+  const query = useGetMarkerDetailQuery({ qualifiedName, resultLimit });
   const { requireAccess } = useFeatureAccess();
   const openSheet = useOpenSheet();
   const marker = query.data;
@@ -50,16 +57,19 @@ export function LabMarkerScreen({ route, navigation }: ScreenProps<'LabMarker'>)
         label: 'Rename or merge',
         onPress: () =>
           requireAccess('labs') &&
-          openSheet(<MarkerNameSheet printedName={printedName} marker={marker} />),
+          openSheet(<MarkerNameSheet qualifiedName={qualifiedName} marker={marker} />),
       }
     : undefined;
 
   return (
-    <Page title={marker?.displayName ?? printedName} action={editAction}>
+    <Page title={marker?.displayName ?? qualifiedName} action={editAction}>
       <QueryContent query={query}>
         {(loadedMarker) =>
           loadedMarker.results.length > 0 ? (
-            <MarkerContent marker={loadedMarker} />
+            <MarkerContent
+              marker={loadedMarker}
+              onShowOlder={() => setResultLimit(resultLimit + PAGE_SIZE)}
+            />
           ) : (
             <EmptyState
               icon={TestTubes}

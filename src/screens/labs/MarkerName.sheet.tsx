@@ -22,10 +22,10 @@ import {
 } from '@/store/labs.api';
 
 export function MarkerNameSheet({
-  printedName,
+  qualifiedName,
   marker,
 }: {
-  printedName: string;
+  qualifiedName: string;
   marker: MarkerDetail;
 }) {
   const { close } = useSheet();
@@ -36,6 +36,12 @@ export function MarkerNameSheet({
   const otherMarkers = (useListLatestMarkersQuery().data ?? [])
     .filter(({ key }) => key !== marker.key)
     .sort((left, right) => left.key.localeCompare(right.key));
+  // A name can occur once for each kind of result; a merged occurrence is the one to restore.
+  const printedNames = new Map(
+    [...marker.printedNames]
+      .sort((left, right) => Number(left.hasAlias) - Number(right.hasAlias))
+      .map((entry) => [entry.name, entry]),
+  );
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: standardSchemaResolver(markerNameFormSchema),
     defaultValues: { displayName: marker.displayName },
@@ -57,7 +63,7 @@ export function MarkerNameSheet({
         confirmLabel: 'Merge',
       }));
     if (isConfirmed)
-      finishWrite(await renameMarker({ printedName, displayName: target?.displayName ?? name }));
+      finishWrite(await renameMarker({ qualifiedName, displayName: target?.displayName ?? name }));
   }
 
   async function chooseMergeTarget() {
@@ -96,7 +102,7 @@ export function MarkerNameSheet({
         </ListSection>
       )}
       <ListSection title="Printed on your reports as">
-        {marker.printedNames.map(({ name, hasAlias }) => (
+        {[...printedNames.values()].map(({ name, qualifiedName: aliasName, hasAlias }) => (
           <ListRow
             key={name}
             title={name}
@@ -107,7 +113,7 @@ export function MarkerNameSheet({
                   accessibilityLabel={`Restore ${name}`}
                   variant="secondary"
                   size="small"
-                  onPress={async () => finishWrite(await resetMarkerName(name))}
+                  onPress={async () => finishWrite(await resetMarkerName(aliasName))}
                 />
               )
             }

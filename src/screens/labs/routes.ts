@@ -5,8 +5,8 @@ export type LabRoutes = {
   LabReport: { reportId: string };
   /** Without params, manual entry of a new report. */
   LabReportEditor: { reportId: string } | undefined;
-  /** `printedName` is the name of any of the marker's results. */
-  LabMarker: { printedName: string };
+  /** `qualifiedName` is that of any of the marker's results. */
+  LabMarker: { qualifiedName: string };
 };
 
 export const labScreens: ScreenLoaders<LabRoutes> = {

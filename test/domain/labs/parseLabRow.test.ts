@@ -50,6 +50,7 @@ describe('values', () => {
 
   it.each([
     ['17.3 nmol/L', 'nmol/L'],
+    ['17.3 mg/24 h', 'mg/24 h'],
     ['5.3%', '%'],
     ['0.45 L/L', 'L/L'],
     ['115 H mg/dL', 'mg/dL'],

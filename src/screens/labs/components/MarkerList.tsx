@@ -5,7 +5,7 @@ import { TextField } from '@/components/form/TextField';
 import { ListSection } from '@/components/list/ListSection';
 import { Notice } from '@/components/Notice';
 import { groupBy } from '@/domain/groupBy';
-import { includesMarkerName } from '@/domain/labs/markerNames';
+import { getQualifiedName, includesMarkerName } from '@/domain/labs/markerNames';
 import { formatShortDate } from '@/lib/formatDate';
 import type { MarkerSummary } from '@/services/labMarkers.service';
 import { useTodayDate } from '@/store/hooks';
@@ -27,15 +27,15 @@ function findFeaturedMarker(markers: MarkerSummary[]): MarkerSummary | undefined
   );
 }
 
-function FeaturedMarker({ printedName }: { printedName: string }) {
+function FeaturedMarker({ qualifiedName }: { qualifiedName: string }) {
   const navigation = useNavigation();
-  const { data: marker } = useGetMarkerDetailQuery(printedName);
+  const { data: marker } = useGetMarkerDetailQuery({ qualifiedName, resultLimit: 1 });
   if (!marker) return null;
   return (
     <MarkerChartCard
       key={marker.key}
       marker={marker}
-      onOpen={() => navigation.navigate('LabMarker', { printedName })}
+      onOpen={() => navigation.navigate('LabMarker', { qualifiedName })}
     />
   );
 }
@@ -60,7 +60,9 @@ export function MarkerList({ markers }: { markers: MarkerSummary[] }) {
           returnKeyType="search"
         />
       )}
-      {featuredMarker && <FeaturedMarker printedName={featuredMarker.latestResult.name} />}
+      {featuredMarker && (
+        <FeaturedMarker qualifiedName={getQualifiedName(featuredMarker.latestResult)} />
+      )}
       {matchingMarkers.length === 0 && (
         <Notice message="No marker has that name. Try fewer letters." />
       )}
