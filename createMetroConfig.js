@@ -6,8 +6,9 @@ module.exports = function createMetroConfig(projectRoot, cssEntryFile) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
   // Inline requires evaluate a module on first use, which keeps it out of the launch time.
+  // Babel's import transform emits about 280 kB less bytecode than Expo's own.
   config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
+    transform: { experimentalImportSupport: false, inlineRequires: true },
   });
   return withUniwindConfig(config, { cssEntryFile, dtsFile: './src/uniwind-types.d.ts' });
 };

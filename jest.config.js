@@ -29,6 +29,8 @@ function createNodeProject(displayName, timeZone, directories) {
   return {
     ...sharedConfig,
     displayName,
+    // Global lookups are slow in Jest's sandbox, and Drizzle makes many.
+    sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
     testEnvironment: '<rootDir>/test/support/nodeEnvironment.js',
     testEnvironmentOptions: { timeZone },
     testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.ts`),

@@ -38,6 +38,7 @@ textarea {
 
 textarea {
   field-sizing: content;
+  resize: none;
 }
 
 * {

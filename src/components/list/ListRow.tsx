@@ -3,13 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '../Icon';
-import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { ROW_CLASSES, RowContent, type RowContentProps } from './RowContent';
 
 interface ListRowProps extends RowContentProps {
-  /** Muted text at the end of the row. */
-  value?: string;
   /** Non-interactive content at the end of the row. Replaces the chevron. */
   trailing?: ReactNode;
   /** A button beside the row, which screen readers reach separately. Replaces the chevron. */
@@ -21,7 +18,6 @@ interface ListRowProps extends RowContentProps {
 }
 
 export function ListRow({
-  value,
   trailing,
   control,
   onPress,
@@ -33,11 +29,6 @@ export function ListRow({
   const content = (
     <>
       <RowContent {...contentProps} />
-      {value ? (
-        <Text variant="secondary" className="max-w-1/2 shrink text-right">
-          {value}
-        </Text>
-      ) : null}
       {trailing}
       {onPress && !trailing && !control && <Icon icon={ChevronRight} color="muted" size={18} />}
     </>

@@ -11,6 +11,8 @@ export const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 px-4 py-3';
 export interface RowContentProps {
   title: string;
   titleTone?: TextTone;
+  /** Muted text at the end of the title's line. It wraps below a title that leaves no room. */
+  value?: string;
   description?: string;
   descriptionTone?: TextTone;
   icon?: LucideIcon;
@@ -23,6 +25,7 @@ export interface RowContentProps {
 export function RowContent({
   title,
   titleTone,
+  value,
   description,
   descriptionTone,
   icon,
@@ -32,10 +35,17 @@ export function RowContent({
   return (
     <>
       {leading ?? (icon && <IconBadge icon={icon} color={iconColor} />)}
-      <View className="min-w-20 flex-1">
-        <Text variant="strong" tone={titleTone}>
-          {title}
-        </Text>
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="strong" tone={titleTone} className="shrink">
+            {title}
+          </Text>
+          {value ? (
+            <Text variant="secondary" className="shrink">
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {description ? (
           <Text variant="secondary" tone={descriptionTone}>
             {description}

@@ -24,7 +24,7 @@ interface DateRequest {
 
 interface OptionRequest<Value> {
   title: string;
-  options: readonly (Omit<RowContentProps, 'title'> & { value: Value; label: string })[];
+  options: readonly (Omit<RowContentProps, 'title' | 'value'> & { value: Value; label: string })[];
   value?: Value;
 }
 
