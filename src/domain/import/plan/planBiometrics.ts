@@ -1,7 +1,7 @@
 import type { Biometric } from '../../biometrics/biometric';
 import type { BiometricRecord } from '../importRecord';
 import { classifyEntries, createStoredRecordFilter } from './classifyEntries';
-import { deriveId } from './deriveId';
+import { deriveDatedId } from './deriveId';
 import type { PlannedEntry, StoredData } from './importPlan';
 
 function getMeasuredText(biometric: Biometric): string {
@@ -18,7 +18,7 @@ export function planBiometrics(
   if (records.length === 0) return [];
   const candidates = records.map((record) => {
     const { content, recordedAt, localDate, utcOffsetMinutes } = record;
-    const id = deriveId('biometric', content.type, recordedAt);
+    const id = deriveDatedId(recordedAt, 'biometric', content.type);
     const row: Biometric = { ...content, id, recordedAt, localDate, utcOffsetMinutes };
     return { record, row };
   });

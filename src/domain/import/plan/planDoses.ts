@@ -3,7 +3,7 @@ import { groupBy } from '../../groupBy';
 import { HOUR_MS } from '../../time/durations';
 import type { DoseRecord } from '../importRecord';
 import { classifyEntries, createStoredRecordFilter, haveEqualFields } from './classifyEntries';
-import { deriveId } from './deriveId';
+import { deriveDatedId } from './deriveId';
 import type { PlannedEntry, StoredData } from './importPlan';
 import type { ResolvedCompound } from './resolveCompounds';
 
@@ -55,7 +55,7 @@ export function planDoses(
     const { nameKey, compound } = resolveCompound(record);
     const row: DoseLog = {
       // The name is hashed because a compound's id can differ between devices.
-      id: deriveId('dose', nameKey, record.unit, record.takenAt, record.amountMicros),
+      id: deriveDatedId(record.takenAt, 'dose', nameKey, record.unit, record.amountMicros),
       compoundId: compound.id,
       scheduleVersionId: null,
       scheduledDate: record.scheduledDate,
