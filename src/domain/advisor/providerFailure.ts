@@ -39,10 +39,17 @@ function describeDelay(seconds: number): string {
   return `${Math.ceil(seconds / 3_600)} hours`;
 }
 
+/** Providers quote a key whole, or only its start or end. */
+function redactApiKey(detail: string, apiKey: string): string {
+  const fragments = [apiKey.slice(0, 8), apiKey.slice(-4)];
+  return detail.replace(/\S+/g, (word) =>
+    fragments.some((fragment) => word.includes(fragment)) ? '[key]' : word,
+  );
+}
+
 function quoteDetail(detail: string | undefined, apiKey: string | null): string {
   if (!detail) return '';
-  const redactedDetail = apiKey ? detail.replaceAll(apiKey, '[key]') : detail;
-  return ` (${redactedDetail.slice(0, MAX_DETAIL_LENGTH)})`;
+  return ` (${(apiKey ? redactApiKey(detail, apiKey) : detail).slice(0, MAX_DETAIL_LENGTH)})`;
 }
 
 function describeFailure(

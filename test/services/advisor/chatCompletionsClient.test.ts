@@ -158,9 +158,13 @@ describe('a failure', () => {
     });
   });
 
-  it('does not repeat the key from the provider’s message', async () => {
+  it.each([
+    ['whole', TEST_API_KEY],
+    ['shortened', `${TEST_API_KEY.slice(0, 12)}...`],
+    ['masked', `tes***${TEST_API_KEY.slice(-4)}`],
+  ])('does not repeat the %s key from the provider’s message', async (_name, quotedKey) => {
     const { provider, sendMessage } = setUp();
-    const body = JSON.stringify({ error: `${TEST_API_KEY} is disabled` });
+    const body = JSON.stringify({ error: `${quotedKey} is disabled` });
     provider.queueResponse(createResponse([body], { status: 403 }));
     expect((await sendMessage()).userMessage).toContain('([key] is disabled)');
   });
