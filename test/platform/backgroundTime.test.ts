@@ -12,23 +12,48 @@ const actions = jest.mocked(BackgroundActions);
 
 beforeEach(() => {
   jest.useFakeTimers();
-  actions.start.mockReset();
+  actions.start.mockReset().mockImplementation(async (task) => void task());
   actions.stop.mockReset();
 });
 afterEach(() => jest.useRealTimers());
 
 describe('createBackgroundTime', () => {
-  it('runs one short service from the first lease to the last', async () => {
+  it('runs a short service until the last lease is released', async () => {
     const backgroundTime = createBackgroundTime();
     const [first, second] = [backgroundTime.acquire(), backgroundTime.acquire()];
+    await jest.advanceTimersByTimeAsync(0);
+    expect(actions.start.mock.lastCall?.[1].foregroundServiceType).toEqual(['shortService']);
+    actions.stop.mockClear();
+
     first.release();
     await jest.advanceTimersByTimeAsync(0);
-    expect(actions.start.mock.calls).toMatchObject([
-      [expect.any(Function), { foregroundServiceType: ['shortService'] }],
-    ]);
     expect(actions.stop).not.toHaveBeenCalled();
-
     second.release();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(actions.stop).toHaveBeenCalledTimes(1);
+  });
+
+  it('starts new background time while an expired lease is still held', async () => {
+    const backgroundTime = createBackgroundTime();
+    const expiredLease = backgroundTime.acquire();
+    actions.emit('expiration');
+    const lease = backgroundTime.acquire();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(actions.start).toHaveBeenCalledTimes(2);
+    expiredLease.release();
+    lease.release();
+    await jest.advanceTimersByTimeAsync(0);
+  });
+
+  it.each([
+    ['its task runs', () => void actions.start.mock.lastCall?.[0]()],
+    ['the start times out', () => jest.advanceTimersByTime(10_000)],
+  ])('does not stop the service until %s', async (_name, finishStart) => {
+    actions.start.mockResolvedValue();
+    createBackgroundTime().acquire().release();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(actions.stop).not.toHaveBeenCalled();
+    finishStart();
     await jest.advanceTimersByTimeAsync(0);
     expect(actions.stop).toHaveBeenCalledTimes(1);
   });

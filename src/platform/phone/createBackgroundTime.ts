@@ -8,18 +8,34 @@ import type { BackgroundTime } from '../backgroundTime';
 /** Android stops a `shortService` after this time, and sends JavaScript no event. */
 const SHORT_SERVICE_LIMIT_MS = 3 * MINUTE_MS;
 
+/** The service can fail to enter the foreground after `start` has resolved, and runs no task then. */
+const TASK_START_TIMEOUT_MS = 10_000;
+
+const TASK_OPTIONS: Parameters<typeof BackgroundActions.start>[1] = {
+  taskName: 'AdvisorReply',
+  taskTitle: 'Vialnote',
+  taskDesc: 'Finishing a reply',
+  taskIcon: { name: 'notification_icon', type: 'drawable' },
+  foregroundServiceType: ['shortService'],
+};
+
+/**
+ * Resolves once the task runs. `start` resolves earlier, and Android crashes an app that stops its
+ * service before `startForeground`, as a request that fails at once would.
+ */
 function startTask(): Promise<void> {
-  // The task only holds the background time. `BackgroundActions.stop` ends it.
-  return BackgroundActions.start(() => new Promise(() => {}), {
-    taskName: 'AdvisorReply',
-    taskTitle: 'Vialnote',
-    taskDesc: 'Finishing a reply',
-    taskIcon: { name: 'notification_icon', type: 'drawable' },
-    foregroundServiceType: ['shortService'],
-  });
+  let timer: ReturnType<typeof setTimeout>;
+  return new Promise<void>((resolve, reject) => {
+    timer = setTimeout(resolve, TASK_START_TIMEOUT_MS);
+    // The task only holds the background time. `BackgroundActions.stop` ends it.
+    const runTask = () => new Promise<void>(() => resolve());
+    BackgroundActions.start(runTask, TASK_OPTIONS).catch(reject);
+  }).finally(() => clearTimeout(timer));
 }
 
-/** The library runs one task at a time, so concurrent leases share it. */
+const stopTask = () => BackgroundActions.stop();
+
+/** The library runs one task at a time. Each lease restarts it, and so gets the full time. */
 export function createBackgroundTime(): BackgroundTime {
   let leaseCount = 0;
   let startTimeMs = 0;
@@ -37,11 +53,10 @@ export function createBackgroundTime(): BackgroundTime {
 
   return {
     acquire() {
+      if (leaseCount > 0) enqueueTransition(stopTask);
+      enqueueTransition(startTask);
       leaseCount += 1;
-      if (leaseCount === 1) {
-        startTimeMs = Date.now();
-        enqueueTransition(startTask);
-      }
+      startTimeMs = Date.now();
 
       let isExpired = false;
       const markExpired = () => {
@@ -58,7 +73,7 @@ export function createBackgroundTime(): BackgroundTime {
           BackgroundActions.off('expiration', markExpired);
           subscription.remove();
           leaseCount -= 1;
-          if (leaseCount === 0) enqueueTransition(() => BackgroundActions.stop());
+          if (leaseCount === 0) enqueueTransition(stopTask);
         },
       };
     },
