@@ -1,3 +1,4 @@
+import { compareDoseFrequency } from '@/domain/advisor/compareDoseFrequency';
 import type { CardPayload } from '@/domain/advisor/suggestionCard';
 import type { DoseUnit } from '@/domain/compound/compound';
 import { getSlotTime } from '@/domain/schedule/doseTime';
@@ -5,6 +6,7 @@ import type { ScheduleDefinition } from '@/domain/schedule/scheduleVersion';
 
 import type { Formatter } from './createFormatter';
 import { describePattern, describeTimes, type ScheduleTextOptions } from './describeSchedule';
+import { formatShortDate } from './formatDate';
 import { formatList, SLOT_LABELS } from './formatText';
 
 export const CARD_ACTION_LABELS: Record<CardPayload['action'], string> = {
@@ -19,11 +21,37 @@ export interface ChangeSide {
   detail?: string;
 }
 
+interface ScheduleChange {
+  before: ScheduleDefinition;
+  after: ScheduleDefinition;
+}
+
+type CardTextOptions = ScheduleTextOptions & { formatter: Formatter; unit: DoseUnit };
+
+/** The effects of a change that its two sides do not show. Empty when there are none. */
+export function describeCardConsequences(
+  { before, after }: ScheduleChange,
+  { formatter, unit, today }: CardTextOptions,
+): string {
+  const sentences: string[] = [];
+  const frequencyOrder = compareDoseFrequency(after, before);
+  if (frequencyOrder !== 0) {
+    const amount = formatter.formatAmount(after.doseMicros, unit);
+    const direction = frequencyOrder > 0 ? 'more' : 'less';
+    sentences.push(`Each dose stays ${amount}, so you would take ${direction} over time.`);
+  }
+  if (after.startDate > today && after.startDate > before.startDate) {
+    const date = formatShortDate(after.startDate, today);
+    sentences.push(`Your current schedule stops today, and nothing is due before ${date}.`);
+  }
+  return sentences.join(' ');
+}
+
 /** The two sides of a card, from the app's own data. `after` is null until an amount is given. */
 export function describeCardChange(
   payload: CardPayload,
-  { before, after }: { before: ScheduleDefinition; after: ScheduleDefinition },
-  options: ScheduleTextOptions & { formatter: Formatter; unit: DoseUnit },
+  { before, after }: ScheduleChange,
+  options: CardTextOptions,
 ): { before: ChangeSide; after: ChangeSide | null } {
   const describeDose = ({ doseMicros }: ScheduleDefinition) => ({
     value: options.formatter.formatAmount(doseMicros, options.unit),

@@ -43,7 +43,7 @@ export const advisorApi = api.injectEndpoints({
     }),
     getConversation: build.query({
       queryFn: callService(getConversation),
-      providesTags: ['Conversation', 'Memory', 'Compound', 'Schedule', 'Clock'],
+      providesTags: ['Conversation', 'Memory', 'Compound', 'Schedule', 'DoseLog', 'Clock'],
     }),
     getAdvisorContext: build.query({
       queryFn: callService(buildAdvisorContext),

@@ -4,20 +4,17 @@ import type { DoseUnit } from '../compound/compound';
 import { isSameDefinition } from '../schedule/carryEdit';
 import type { ScheduleVersion } from '../schedule/scheduleVersion';
 import { getVersionInForce } from '../schedule/timeline';
-import type { LocalDate } from '../time/localDate';
-import { applyCardPayload } from './applyCardPayload';
+import { applyCardPayload, findNextDoseDate, type ReferenceDates } from './applyCardPayload';
 import { isSpellingOfUnit, listStatedAmounts } from './statedAmounts';
 import type { Suggestion } from './structuredBlock';
 import type { CardPayload, SuggestionCard } from './suggestionCard';
 
 /** What the app itself knows about the suggestion's compound and conversation. */
-interface SuggestionFacts {
+interface SuggestionFacts extends ReferenceDates {
   unit: DoseUnit;
   versions: readonly ScheduleVersion[];
-  lastTakenDate: LocalDate | null;
   userTexts: readonly string[];
   decimalSeparator: DecimalSeparator;
-  today: LocalDate;
 }
 
 export type CardProposal = Pick<SuggestionCard, 'compoundId' | 'baseVersionId' | 'payload'>;
@@ -39,22 +36,28 @@ function findUserSuppliedAmount(
 function buildPayload(suggestion: Suggestion, facts: SuggestionFacts): CardPayload {
   switch (suggestion.action) {
     case 'changeDose':
-      return { action: 'changeDose', doseMicros: findUserSuppliedAmount(suggestion, facts) };
+      return {
+        action: 'changeDose',
+        doseMicros: findUserSuppliedAmount(suggestion, facts),
+        unit: facts.unit,
+      };
     case 'changeSlots':
       return { action: 'changeSlots', slots: suggestion.slots, slotTimes: suggestion.slotTimes };
-    case 'changeSchedule': {
-      const { pattern } = suggestion;
-      // An interval counted from today would make a dose due however recent the last one was.
-      const anchorDate = pattern.type === 'everyN' ? facts.lastTakenDate : null;
-      const startDate = suggestion.startDate ?? anchorDate ?? facts.today;
-      return { action: 'changeSchedule', pattern, startDate };
-    }
+    case 'changeSchedule':
+      return {
+        action: 'changeSchedule',
+        pattern: suggestion.pattern,
+        startDate: suggestion.startDate,
+      };
     case 'pause':
       return { action: 'pause' };
   }
 }
 
-/** Null when no schedule is running, the result breaks the editor's rules, or nothing changes. */
+/**
+ * Null when the schedule is absent or paused, or the result breaks the editor's rules, has no dose
+ * left or changes nothing.
+ */
 export function resolveSuggestion(
   suggestion: Suggestion,
   facts: SuggestionFacts,
@@ -63,8 +66,8 @@ export function resolveSuggestion(
   if (!base || base.isPaused) return null;
 
   const payload = buildPayload(suggestion, facts);
-  const definition = applyCardPayload(base, payload);
-  if (!definition) return null;
+  const definition = applyCardPayload(base, payload, facts);
+  if (!definition || !findNextDoseDate(base, definition, facts)) return null;
   const keepsDefinition =
     payload.action === 'pause' || (payload.action === 'changeDose' && payload.doseMicros === null);
   if (!keepsDefinition && isSameDefinition(base, definition)) return null;

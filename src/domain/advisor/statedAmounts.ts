@@ -10,9 +10,11 @@ const UNIT_SPELLINGS: Record<DoseUnit, string> = {
   mL: 'mLs?|cc|millilit(?:er|re)s?',
 };
 
-// Takes in a whole fraction or space-grouped number, so that its tail is not read as an amount.
-const NUMBER_SOURCE = String.raw`[\d.,/]*\d(?:\s\d{3}(?!\d))*`;
-const CONCENTRATION_SOURCE = String.raw`\s*(?:/|per\s)\s*[\d.,]*\s*(?:m?L|dL|cc|kg|lb)`;
+// The digits that end a name such as BPC-157 or B12 are not the first group of a number.
+const NAME_SUFFIX_SOURCE = String.raw`[a-z]-?\d+\s(?=\d)`;
+// Matches a whole fraction, or a number with any separators, so that its tail is not an amount.
+const NUMBER_SOURCE = String.raw`[\d.,/·'’]*\d(?:\s\d{3}(?!\d))*`;
+const CONCENTRATION_SOURCE = String.raw`\s*(?:/|per\s|in\s)\s*[\d.,]*\s*(?:[md]?L\b|millil|cc|kg|kilo|lb|pound)`;
 
 export function isSpellingOfUnit(text: string, unit: DoseUnit): boolean {
   return new RegExp(`^(?:${UNIT_SPELLINGS[unit]})$`, 'i').test(text.trim());
@@ -25,7 +27,7 @@ export function listStatedAmounts(
   decimalSeparator: DecimalSeparator,
 ): number[] {
   const pattern = new RegExp(
-    String.raw`(${NUMBER_SOURCE})\s*(?:${UNIT_SPELLINGS[unit]})\b(?!${CONCENTRATION_SOURCE})`,
+    String.raw`${NAME_SUFFIX_SOURCE}|(${NUMBER_SOURCE})\s*(?:${UNIT_SPELLINGS[unit]})\b(?!${CONCENTRATION_SOURCE})`,
     'gi',
   );
   return [...text.matchAll(pattern)].flatMap(

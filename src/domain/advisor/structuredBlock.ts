@@ -16,7 +16,7 @@ const suggestionSchema = z.discriminatedUnion('action', [
     unit: z.string().nullish(),
   }),
   changeSlotsSchema.extend(compoundField),
-  changeScheduleSchema.extend({ ...compoundField, startDate: z.string().nullish() }),
+  changeScheduleSchema.extend(compoundField),
   pauseSchema.extend(compoundField),
 ]);
 /** A change as the model writes it, before the app has checked it against its own data. */

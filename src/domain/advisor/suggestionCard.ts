@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { DOSE_UNITS } from '../compound/compound';
 import { SLOTS } from '../schedule/slot';
 import type { Weekday } from '../time/localDate';
 
@@ -27,14 +28,20 @@ export const changeSlotsSchema = z.object({
 export const changeScheduleSchema = z.object({
   action: z.literal('changeSchedule'),
   pattern: patternSchema,
-  startDate: z.string(),
+  /** Without one, the start depends on the day of Apply, which then records it here. */
+  startDate: z.string().nullish(),
 });
 
 export const pauseSchema = z.object({ action: z.literal('pause') });
 
 /** The change that a card proposes. A null `doseMicros` leaves the amount to the user. */
 export const cardPayloadSchema = z.discriminatedUnion('action', [
-  z.object({ action: z.literal('changeDose'), doseMicros: z.number().int().positive().nullable() }),
+  z.object({
+    action: z.literal('changeDose'),
+    doseMicros: z.number().int().positive().nullable(),
+    /** The compound's unit can change without a new schedule version. */
+    unit: z.enum(DOSE_UNITS),
+  }),
   changeSlotsSchema,
   changeScheduleSchema,
   pauseSchema,

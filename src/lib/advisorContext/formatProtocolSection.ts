@@ -1,5 +1,5 @@
 import type { Compound } from '@/domain/compound/compound';
-import { getLastDate } from '@/domain/schedule/expandSchedule';
+import { findNextDose, getLastDate } from '@/domain/schedule/expandSchedule';
 import type { ScheduleVersion } from '@/domain/schedule/scheduleVersion';
 import type { SlotTimes } from '@/domain/schedule/slot';
 import { getVersionInForce, listPlannedSteps } from '@/domain/schedule/timeline';
@@ -34,8 +34,10 @@ function formatEntry({ compound, versions, stock }: ProtocolEntry, options: Prot
 
   const current = getVersionInForce(versions, options.today);
   const plannedSteps = listPlannedSteps(versions, options.today).filter((step) => !step.isPaused);
+  const nextDose = findNextDose(versions, options.today);
   const facts = joinFacts(
     current ? describeVersion(current) : 'no schedule today',
+    nextDose && `next scheduled day ${nextDose.date}`,
     ...plannedSteps.slice(0, MAX_PLANNED_STEPS).map((step) => `planned ${describeVersion(step)}`),
     stock && `stock ${formatAmount(stock.remainingMicros)}${stock.isLow ? ' (low)' : ''}`,
     compound.route && `route ${quoteText(compound.route)}`,

@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import Brain from 'lucide-react-native/icons/brain';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,11 +32,13 @@ const PAGE_SIZE = 30;
 export function ChatScreen({ navigation, route: { params } }: ScreenProps<'Chat'>) {
   const conversationId = params?.conversationId;
   const [draft, setDraft] = useState(params?.draft ?? '');
+  // A second tap can arrive before the render that empties the composer.
+  const isDraftSubmittedRef = useRef(false);
   const [errorMessage, setErrorMessage] = useState<string>();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useGetConversationQuery(conversationId ? { conversationId, limit } : skipToken);
   const hasNoProvider = useGetProviderStatusQuery().data?.config === null;
-  const [sendMessage, { isLoading: isSending }] = useSendMessageMutation();
+  const [sendMessage] = useSendMessageMutation();
   const [stopReply] = useStopReplyMutation();
   const runWithConsent = useRunWithConsent({ type: 'chat', conversationId });
   const { isAllowed } = useFeatureAccess();
@@ -51,12 +53,23 @@ export function ChatScreen({ navigation, route: { params } }: ScreenProps<'Chat'
     navigation.setParams({ conversationId: sentConversationId });
     Keyboard.dismiss();
     followEnd();
+    return true;
   }
 
   async function send() {
-    if (isSending) return;
+    if (isDraftSubmittedRef.current) return;
+    isDraftSubmittedRef.current = true;
     setErrorMessage(undefined);
-    await runWithConsent(sendDraft).catch((error) => setErrorMessage(getErrorMessage(error)));
+    const isSent = await runWithConsent(sendDraft).catch((error) =>
+      setErrorMessage(getErrorMessage(error)),
+    );
+    if (!isSent) isDraftSubmittedRef.current = false;
+  }
+
+  function changeDraft(text: string) {
+    isDraftSubmittedRef.current = false;
+    setErrorMessage(undefined);
+    setDraft(text);
   }
 
   function renderFooter() {
@@ -71,7 +84,7 @@ export function ChatScreen({ navigation, route: { params } }: ScreenProps<'Chat'
         draft={draft}
         errorMessage={errorMessage}
         isReplying={query.data?.messages.at(-1)?.status === 'streaming'}
-        onChangeDraft={setDraft}
+        onChangeDraft={changeDraft}
         onSend={send}
         onStop={() => conversationId && stopReply(conversationId).unwrap().catch(showError)}
       />
@@ -108,7 +121,7 @@ export function ChatScreen({ navigation, route: { params } }: ScreenProps<'Chat'
             )}
           </QueryContent>
         ) : (
-          <StarterQuestions onSelect={setDraft} />
+          <StarterQuestions onSelect={changeDraft} />
         )}
       </KeyboardChatScrollView>
     </Page>

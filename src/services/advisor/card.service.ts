@@ -5,14 +5,17 @@ import { selectCompoundVersions, selectVersionsByCompound } from '@/db/queries/s
 import { updateRecord } from '@/db/records';
 import { runInTransaction } from '@/db/runInTransaction';
 import { suggestionCards } from '@/db/schema/advisor';
-import { applyCardPayload } from '@/domain/advisor/applyCardPayload';
+import {
+  applyCardPayload,
+  findNextDoseDate,
+  type ReferenceDates,
+} from '@/domain/advisor/applyCardPayload';
 import { resolveSuggestion, type CardProposal } from '@/domain/advisor/resolveSuggestion';
 import type { Suggestion } from '@/domain/advisor/structuredBlock';
 import type { CardPayload, SuggestionCard } from '@/domain/advisor/suggestionCard';
 import type { Compound } from '@/domain/compound/compound';
 import { getCompoundNameKey } from '@/domain/compound/compoundRules';
 import { createInvalidInputError } from '@/domain/parseInput';
-import { findNextDose } from '@/domain/schedule/expandSchedule';
 import type { ScheduleDefinition } from '@/domain/schedule/scheduleVersion';
 import { getVersionInForce } from '@/domain/schedule/timeline';
 import { toLocalDate, type LocalDate } from '@/domain/time/localDate';
@@ -22,12 +25,20 @@ import type { ServiceContext } from '../context';
 import { assertFeatureAllowed } from '../entitlement.service';
 import { pauseSchedule, saveSchedule } from '../schedule.service';
 
+function getReferenceDates({ db, clock }: ServiceContext, compoundId: string): ReferenceDates {
+  return {
+    today: toLocalDate(clock.getNow()),
+    lastTakenDate: selectLastTakenLog(db, compoundId)?.localDate ?? null,
+  };
+}
+
 /** Checks a suggestion against the app's own data. Null when it is invalid. */
 export function proposeCard(
-  { db, clock, locale }: ServiceContext,
+  context: ServiceContext,
   conversationId: string,
   suggestion: Suggestion,
 ): CardProposal | null {
+  const { db, locale } = context;
   const nameKey = getCompoundNameKey(suggestion.compound);
   const [compound, ...namesakes] = selectCompounds(db).filter(
     ({ name, isArchived }) => !isArchived && getCompoundNameKey(name) === nameKey,
@@ -36,10 +47,9 @@ export function proposeCard(
   return resolveSuggestion(suggestion, {
     unit: compound.unit,
     versions: selectCompoundVersions(db, compound.id),
-    lastTakenDate: selectLastTakenLog(db, compound.id)?.localDate ?? null,
     userTexts: selectUserTexts(db, conversationId),
     decimalSeparator: locale.getSettings().decimalSeparator,
-    today: toLocalDate(clock.getNow()),
+    ...getReferenceDates(context, compound.id),
   });
 }
 
@@ -49,40 +59,45 @@ function isBaseInForce({ db }: ServiceContext, card: SuggestionCard, today: Loca
   return getVersionInForce(versions ?? [], today)?.id === baseVersionId;
 }
 
-export interface CardDetail extends SuggestionCard {
+export interface CardDetail extends SuggestionCard, ReferenceDates {
   compound: Compound;
   /** Null when the version that the card was proposed for no longer exists. */
   change: { before: ScheduleDefinition; after: ScheduleDefinition } | null;
   isOutdated: boolean;
-  /** The first dose on the new days, while a card that changes them can be applied. */
+  /** The next dose after the change, if it were applied today. */
   nextDoseDate: LocalDate | null;
 }
 
 export function getCardDetail(context: ServiceContext, card: SuggestionCard): CardDetail {
-  const today = toLocalDate(context.clock.getNow());
+  const { payload } = card;
+  const compound = selectCompound(context.db, card.compoundId);
+  const dates = getReferenceDates(context, compound.id);
   const before = findBaseVersion(context.db, card);
-  const after = before && applyCardPayload(before, card.payload);
-  const isPending = card.state === 'pending';
-  const isOutdated = isPending && !isBaseInForce(context, card, today);
-  const changesDays = isPending && !isOutdated && card.payload.action === 'changeSchedule';
-  const nextDose =
-    changesDays && before && after ? findNextDose([{ ...before, ...after }], today) : undefined;
+  const after = before && applyCardPayload(before, payload, dates);
+  const nextDoseDate = before && after && findNextDoseDate(before, after, dates);
+  const hasOtherUnit = payload.action === 'changeDose' && payload.unit !== compound.unit;
   return {
     ...card,
-    compound: selectCompound(context.db, card.compoundId),
-    change: before && after ? { before, after } : null,
-    isOutdated,
-    nextDoseDate: nextDose?.date ?? null,
+    ...dates,
+    compound,
+    change: before && after && { before, after },
+    isOutdated:
+      card.state === 'pending' &&
+      (hasOtherUnit || !nextDoseDate || !isBaseInForce(context, card, dates.today)),
+    nextDoseDate,
   };
 }
 
-function fillAmount({ payload, change }: CardDetail, doseMicros?: number): CardPayload {
+/** Fills in what the suggestion left open, so that an applied card keeps showing what it did. */
+function completePayload({ payload, change }: CardDetail, doseMicros?: number): CardPayload {
+  if (payload.action === 'changeSchedule')
+    return { ...payload, startDate: change?.after.startDate };
   if (payload.action !== 'changeDose' || payload.doseMicros !== null) return payload;
   if (doseMicros === undefined) throw createInvalidInputError('amount', 'Enter the new amount.');
   if (doseMicros === change?.before.doseMicros) {
     throw createInvalidInputError('amount', 'That is your dose already.');
   }
-  return { action: 'changeDose', doseMicros };
+  return { ...payload, doseMicros };
 }
 
 /** Does nothing unless the card is pending. `doseMicros` fills a card that has no amount. */
@@ -95,18 +110,18 @@ export function applyCard(
     const card = getCardDetail(context, selectCard(context.db, cardId));
     if (card.state !== 'pending') return;
     if (card.isOutdated || !card.change) {
-      throw new UserError(`version ${card.baseVersionId} of card ${cardId} is not in force`, {
+      throw new UserError(`card ${cardId} for version ${card.baseVersionId} is outdated`, {
         code: 'cardOutdated',
-        userMessage: 'This schedule has changed since the suggestion was made. Ask again.',
+        userMessage: 'This suggestion no longer fits your schedule. Ask again.',
       });
     }
 
-    const payload = fillAmount(card, doseMicros);
+    const payload = completePayload(card, doseMicros);
     const { compoundId, change } = card;
     if (payload.action === 'pause') {
       pauseSchedule(context, compoundId);
     } else {
-      const definition = applyCardPayload(change.before, payload);
+      const definition = applyCardPayload(change.before, payload, card);
       if (!definition) throw createInvalidInputError('amount', 'Enter an amount above 0.');
       saveSchedule(context, { compoundId, definition });
     }

@@ -138,6 +138,21 @@ describe('a reply', () => {
   });
 });
 
+describe('the composer', () => {
+  it('sends once when a second tap arrives before the screen has rendered again', async () => {
+    const { context } = await renderAdvisor();
+    await press('New conversation');
+    await typeText('Message', 'Question');
+    const sendButton = screen.getByRole('button', { name: 'Send' });
+    await act(async () => {
+      fireEvent.press(sendButton);
+      fireEvent.press(sendButton);
+    });
+    await screen.findByRole('button', { name: 'Retry' });
+    expect(context.http.requests).toHaveLength(1);
+  });
+});
+
 describe('a failure', () => {
   it('keeps the partial text and offers Retry', async () => {
     const { provider } = await renderAdvisor();
@@ -184,6 +199,21 @@ describe('cards and memory', () => {
     await press(/^Apply/);
     expect(await screen.findByText('0.25 mg')).toBeOnTheScreen();
     expect(selectCompoundVersions(context.db, 'compound-1').at(-1)?.doseMicros).toBe(250_000);
+  });
+
+  it.each([
+    [{ action: 'changeSlots', slots: ['morning', 'night'] }, /stays 1 mg, so you would take more/],
+    [
+      { action: 'changeSchedule', pattern: { type: 'everyN', everyN: 3 } },
+      /stays 1 mg, so you would take less/,
+    ],
+    [
+      { action: 'changeSchedule', pattern: { type: 'daily' }, startDate: '2027-02-01' },
+      /current schedule stops today/,
+    ],
+  ])('states the consequence of %j', async (change, expectedText) => {
+    await receiveReply(formatReply(change));
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('marks a card out of date once its schedule has changed', async () => {

@@ -93,6 +93,11 @@ describe('buildAdvisorContext', () => {
     expect(buildText()).toContain('Today is Monday 2027-01-11, 07:00, time zone UTC.');
   });
 
+  it('states the next day of an interval', () => {
+    seedVersion(context, seedCompound(context).id, { type: 'everyN', everyN: 5 });
+    expect(buildText()).toContain('next scheduled day 2027-01-14');
+  });
+
   it('states the adherence that the app computed', () => {
     const compoundId = seedCompound(context).id;
     seedVersion(context, compoundId, { type: 'weekdays', weekdays: [1, 2, 3] });

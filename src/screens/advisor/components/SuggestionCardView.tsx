@@ -12,21 +12,21 @@ import { Card } from '@/components/Card';
 import { FieldError } from '@/components/form/FieldError';
 import { TextField } from '@/components/form/TextField';
 import { IconBadge } from '@/components/IconBadge';
+import { Notice } from '@/components/Notice';
 import { useToasts } from '@/components/overlays/ToastProvider';
 import { Text } from '@/components/Text';
 import { createAmountField } from '@/domain/amount/numberFields';
-import { CARD_ACTION_LABELS, describeCardChange } from '@/lib/describeCardChange';
+import {
+  CARD_ACTION_LABELS,
+  describeCardChange,
+  describeCardConsequences,
+} from '@/lib/describeCardChange';
 import { formatRelativeDate } from '@/lib/formatDate';
+import { joinDetails } from '@/lib/formatText';
 import type { CardDetail } from '@/services/advisor/card.service';
 import { useApplyCardMutation, useSetCardDismissedMutation } from '@/store/advisor.api';
 import { getErrorMessage } from '@/store/errors';
-import {
-  useAdapters,
-  useFormatter,
-  useLocaleSettings,
-  usePreferences,
-  useTodayDate,
-} from '@/store/hooks';
+import { useAdapters, useFormatter, useLocaleSettings, usePreferences } from '@/store/hooks';
 
 import { ChangeComparison } from './ChangeComparison';
 
@@ -52,9 +52,15 @@ function CardHeader({ card: { compound, payload, state, isOutdated } }: { card: 
   );
 }
 
+function describeDoseDates({ lastTakenDate, nextDoseDate, today }: CardDetail): string {
+  return joinDetails(
+    lastTakenDate && `Last dose: ${formatRelativeDate(lastTakenDate, today)}`,
+    nextDoseDate && `Next: ${formatRelativeDate(nextDoseDate, today)}`,
+  );
+}
+
 export function SuggestionCardView({ card }: { card: CardDetail }) {
-  const { id: cardId, compound, payload, change, state, isOutdated, nextDoseDate } = card;
-  const today = useTodayDate();
+  const { id: cardId, compound, payload, change, state, isOutdated, today } = card;
   const formatter = useFormatter();
   const { decimalSeparator } = useLocaleSettings();
   const defaultSlotTimes = usePreferences().slotTimes;
@@ -67,8 +73,10 @@ export function SuggestionCardView({ card }: { card: CardDetail }) {
   const [errorMessage, setErrorMessage] = useState<string>();
 
   const isOpen = state === 'pending' && !isOutdated;
-  const textOptions = { today, formatter, defaultSlotTimes, unit: compound.unit };
+  const { unit } = payload.action === 'changeDose' ? payload : compound;
+  const textOptions = { today, formatter, defaultSlotTimes, unit };
   const sides = change && describeCardChange(payload, change, textOptions);
+  const consequences = isOpen && change && describeCardConsequences(change, textOptions);
   const needsAmount = isOpen && sides?.after === null;
   const cardName = `${CARD_ACTION_LABELS[payload.action]}, ${compound.name}`;
 
@@ -98,7 +106,7 @@ export function SuggestionCardView({ card }: { card: CardDetail }) {
           amountField={
             <TextField
               label="New dose"
-              suffix={compound.unit}
+              suffix={unit}
               keyboardType="decimal-pad"
               value={amountText}
               onChangeText={setAmountText}
@@ -111,12 +119,13 @@ export function SuggestionCardView({ card }: { card: CardDetail }) {
           Enter the amount yourself. The advisor never chooses a dose.
         </Text>
       )}
-      {nextDoseDate && (
-        <Text variant="secondary">First dose: {formatRelativeDate(nextDoseDate, today)}</Text>
+      {isOpen && payload.action === 'changeSchedule' && (
+        <Text variant="secondary">{describeDoseDates(card)}</Text>
       )}
+      {consequences ? <Notice tone="warning" message={consequences} /> : null}
       {isOutdated && (
         <Text variant="secondary">
-          This schedule has changed since the suggestion was made. Ask again for a new one.
+          This no longer fits your schedule as it is now. Ask again for a new suggestion.
         </Text>
       )}
       {isOpen && <FieldError message={errorMessage} />}
