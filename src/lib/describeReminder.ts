@@ -4,10 +4,12 @@ import type { DoseReminder } from '@/domain/reminders/planReminders';
 import type { Formatter } from './createFormatter';
 import { formatList, pluralize, SLOT_LABELS } from './formatText';
 
-export const PLAN_END_TEXT = {
+export const PLAN_WARNING_TEXT = {
   title: 'Open Vialnote to keep your reminders coming',
-  body: 'Reminders are set a limited time ahead, and the app has not been opened for a while.',
+  body: 'They stop when the app is not opened for a long time.',
 };
+
+export const FINAL_REMINDER_BODY = 'Open Vialnote now to keep your reminders coming.';
 
 export const TEST_REMINDER_TEXT = {
   title: 'Your reminders are working',

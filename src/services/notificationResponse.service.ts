@@ -1,6 +1,10 @@
 import type { DoseLogStatus } from '@/domain/dose/doseLog';
 import { isOpenDose, type ScheduledDose } from '@/domain/dose/scheduledDose';
-import type { NotificationResponse, RemindedDose } from '@/domain/reminders/notificationRequest';
+import {
+  notificationResponseSchema,
+  type NotificationResponse,
+  type RemindedDose,
+} from '@/domain/reminders/notificationRequest';
 import { toLocalDate } from '@/domain/time/localDate';
 import type { IsoInstant } from '@/domain/time/wallClock';
 
@@ -8,6 +12,12 @@ import { assertCompoundUnlocked } from './compoundLock.service';
 import type { ServiceContext } from './context';
 import { listScheduledDoses } from './scheduledDose.service';
 import { snoozeDoses } from './snooze.service';
+import { defineStoredValue } from './storedValue';
+
+const storedDeferredResponse = defineStoredValue(
+  'deferredNotificationResponse',
+  notificationResponseSchema.optional(),
+);
 
 /** What the app does next. */
 export type ResponseOutcome =
@@ -52,10 +62,22 @@ export async function resolveNotificationResponse(
   context: ServiceContext,
   { action, request }: NotificationResponse,
 ): Promise<ResponseOutcome> {
-  // Android leaves a notification on screen after one of its buttons is tapped.
-  await context.notifications.dismiss(request.id);
+  // Android leaves a notification on screen after one of its buttons is tapped. A failure must not
+  // fail the log, and the next reconciliation dismisses the notification of a logged dose too.
+  await context.notifications.dismiss(request.id).catch(() => undefined);
   if (action === 'snooze') return resolveSnooze(context, request.doses);
   const [remindedDose, ...otherDoses] = request.doses;
   if (action === 'open' || !remindedDose || otherDoses.length > 0) return { type: 'opened' };
   return resolveLog(context, remindedDose, action === 'log' ? 'taken' : 'skipped');
+}
+
+/** Keeps a response across an unlock or a reload. */
+export function deferResponse(context: ServiceContext, response: NotificationResponse): void {
+  storedDeferredResponse.write(context, response);
+}
+
+export function takeDeferredResponse(context: ServiceContext): NotificationResponse | undefined {
+  const response = storedDeferredResponse.read(context);
+  storedDeferredResponse.remove(context);
+  return response;
 }

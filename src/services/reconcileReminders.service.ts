@@ -1,82 +1,79 @@
 import { z } from 'zod/v3';
 
-import { getDoseKey } from '@/domain/dose/matchDoseLogs';
-import type { ScheduledDose } from '@/domain/dose/scheduledDose';
-import { isSameRequest, type NotificationRequest } from '@/domain/reminders/notificationRequest';
-import { HOUR_MS } from '@/domain/time/durations';
+import {
+  diffNotifications,
+  shouldDismiss,
+  type ReconcileState,
+} from '@/domain/reminders/diffNotifications';
 
 import type { ServiceContext } from './context';
 import { getPreferences } from './preferences.service';
-import { buildNotificationRequests, listDosesToRemind } from './reminderPlan.service';
+import {
+  buildDoseRequests,
+  buildStockRequests,
+  listDosesToRemind,
+  recordAppUse,
+} from './reminderPlan.service';
 import { defineStoredValue } from './storedValue';
-
-/** How long after its time an inexact Android alarm can still be expected to fire. */
-const MAX_DELIVERY_DELAY_MS = 3 * HOUR_MS;
+import { hasTimeZoneChanged } from './timeZone.service';
 
 const storedFailure = defineStoredValue('hasReminderFailure', z.boolean().default(false));
 const runQueues = new WeakMap<ServiceContext, Promise<unknown>>();
 
-interface ReconcileOptions {
-  /**
-   * Also schedules the requests that are listed as pending. On Android that list does not prove
-   * that an alarm exists, and alarms stay inexact after exact ones have been allowed.
-   */
-  isFullRebuild: boolean;
-}
+type ReconcileOptions = Pick<ReconcileState, 'isFullRebuild'>;
 
-/** Whether a notification whose time has come should stay, on screen or on its way there. */
-function isStillRelevant(
-  request: NotificationRequest,
-  openDoses: readonly ScheduledDose[],
-  showsNames: boolean,
-): boolean {
-  if (request.kind === 'planEnd' || (request.showsNames && !showsNames)) return false;
-  if (request.kind !== 'dose') return true;
-  const doseKeys = request.doses.map(getDoseKey);
-  return openDoses.some((dose) => dose.state !== 'upcoming' && doseKeys.includes(getDoseKey(dose)));
-}
-
-async function applyPlan(context: ServiceContext, { isFullRebuild }: ReconcileOptions) {
-  const { notifications, clock } = context;
-  const [permission, pendingRequests, presentedRequests] = await Promise.all([
-    notifications.getPermission(),
-    notifications.listPending(),
-    notifications.listPresented(),
-  ]);
+function readState(context: ServiceContext, options: ReconcileOptions): ReconcileState {
   const { areRemindersEnabled, showsNamesInNotifications } = getPreferences(context);
-  const isActive = areRemindersEnabled && permission === 'granted';
-  const openDoses = listDosesToRemind(context);
-  const plannedRequests = isActive ? buildNotificationRequests(context, openDoses) : [];
+  return {
+    ...options,
+    now: context.clock.getNow(),
+    openDoses: listDosesToRemind(context),
+    areRemindersEnabled,
+    showsNames: showsNamesInNotifications,
+    isInBackground: context.appLifecycle.getState() === 'background',
+    isTimeZoneStale: hasTimeZoneChanged(context),
+  };
+}
 
-  const getDelayMs = ({ fireAt }: NotificationRequest) =>
-    clock.getNow().getTime() - Date.parse(fireAt);
-  const isRelevant = (request: NotificationRequest) =>
-    isStillRelevant(request, openDoses, showsNamesInNotifications);
-  const isRunningLate = (request: NotificationRequest) =>
-    getDelayMs(request) >= 0 && getDelayMs(request) < MAX_DELIVERY_DELAY_MS;
+/** Resolves to whether every step succeeded. A failed step does not hold up the dose reminders. */
+async function applyPlan(context: ServiceContext, options: ReconcileOptions): Promise<boolean> {
+  const { notifications } = context;
+  let hasFailed = false;
+  async function runStep<Result>(step: () => Result | Promise<Result>) {
+    try {
+      return await step();
+    } catch {
+      hasFailed = true;
+      return undefined;
+    }
+  }
+
+  const pendingRequests = await notifications.listPending();
+  const state = readState(context, options);
+  if (!state.isInBackground) recordAppUse(context);
+  // The permission has no part in the plan: it can be granted again without the app being opened.
+  const plannedRequests = state.areRemindersEnabled
+    ? [
+        ...buildDoseRequests(context, state.openDoses, state.now),
+        ...((await runStep(() => buildStockRequests(context))) ?? []),
+      ]
+    : [];
+  const changes = diffNotifications(pendingRequests, plannedRequests, state);
 
   // Cancelling comes first, so that the pending count never exceeds the limit.
   await Promise.all(
-    pendingRequests
-      .filter(
-        ({ id, kind }) => kind !== 'test' && !plannedRequests.some((planned) => planned.id === id),
-      )
-      .filter((request) => !(isActive && isRunningLate(request) && isRelevant(request)))
-      .map(({ id }) => notifications.cancel(id)),
+    changes.requestsToCancel.map(({ id }) => runStep(() => notifications.cancel(id))),
   );
-  const results = await Promise.allSettled([
-    ...plannedRequests
-      .filter((request) => getDelayMs(request) < 0)
-      .filter(
-        (request) =>
-          isFullRebuild || !pendingRequests.some((pending) => isSameRequest(pending, request)),
-      )
-      .map((request) => notifications.schedule(request)),
-    ...presentedRequests
-      .filter((request) => !isRelevant(request))
-      .map(({ id }) => notifications.dismiss(id)),
-  ]);
-  return results.every(({ status }) => status === 'fulfilled');
+  await Promise.all(
+    changes.requestsToSchedule.map((request) => runStep(() => notifications.schedule(request))),
+  );
+  await runStep(async () => {
+    for (const request of await notifications.listPresented()) {
+      if (shouldDismiss(request, state)) await notifications.dismiss(request.id);
+    }
+  });
+  // iOS can refuse requests without the permission, which has a banner of its own.
+  return !hasFailed || (await notifications.getPermission()) !== 'granted';
 }
 
 /**

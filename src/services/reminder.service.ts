@@ -17,7 +17,7 @@ export interface ReminderStatus {
   /** The most serious problem. Null when there is none, or the user has turned reminders off. */
   problem: ReminderProblem | null;
   nextReminderAt: IsoInstant | null;
-  /** The last reminder before the end-of-plan notice, or the last of all when there is no notice. */
+  /** The last reminder before the one that ends the plan, or the last of all when none does. */
   lastReminderAt: IsoInstant | null;
 }
 
@@ -42,7 +42,7 @@ export async function getReminderStatus(context: ServiceContext): Promise<Remind
   const now = clock.getNow().toISOString();
   const planEndsAt = requests.find(({ kind }) => kind === 'planEnd')?.fireAt;
   const instants = requests
-    .filter(({ kind, fireAt }) => kind === 'dose' && fireAt > now)
+    .filter(({ kind, fireAt }) => permission === 'granted' && kind === 'dose' && fireAt > now)
     .map(({ fireAt }) => fireAt)
     .sort();
   return {

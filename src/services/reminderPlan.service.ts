@@ -1,25 +1,36 @@
+import { z } from 'zod/v3';
+
 import { selectCompounds } from '@/db/queries/compound.queries';
 import { getDoseKey } from '@/domain/dose/matchDoseLogs';
 import { MAX_CARRY_OVER_DAYS } from '@/domain/dose/resolveDoses';
 import { isOpenDose, type ScheduledDose } from '@/domain/dose/scheduledDose';
+import { findWarningInstant } from '@/domain/reminders/findWarningInstant';
 import type { NotificationRequest } from '@/domain/reminders/notificationRequest';
 import {
   getLastPlannedDate,
   MAX_STOCK_REMINDERS,
   planReminders,
+  type DoseReminder,
 } from '@/domain/reminders/planReminders';
 import { addDays, toLocalDate } from '@/domain/time/localDate';
 import { createFormatter } from '@/lib/createFormatter';
-import { describeReminder, PLAN_END_TEXT } from '@/lib/describeReminder';
+import { describeReminder, FINAL_REMINDER_BODY, PLAN_WARNING_TEXT } from '@/lib/describeReminder';
 
 import type { ServiceContext } from './context';
 import { getPreferences } from './preferences.service';
 import { findNextOpenDose, listScheduledDoses } from './scheduledDose.service';
 import { getSnoozes } from './snooze.service';
 import { listStockNotifications } from './stockNotification.service';
+import { defineStoredValue } from './storedValue';
 
 /** Days past the plan that the main query covers, so that few compounds need a search of their own. */
 const LOOKAHEAD_DAYS = 14;
+
+const storedLastOpenedDate = defineStoredValue('lastOpenedDate', z.string().optional());
+
+export function recordAppUse(context: ServiceContext): void {
+  storedLastOpenedDate.write(context, toLocalDate(context.clock.getNow()));
+}
 
 /** The open doses that `planReminders` needs; see its `doses` option. */
 export function listDosesToRemind(context: ServiceContext): ScheduledDose[] {
@@ -61,24 +72,20 @@ export function listDosesToRemind(context: ServiceContext): ScheduledDose[] {
   );
 }
 
-function buildDoseRequests(
+/** `doses` is the result of `listDosesToRemind`. */
+export function buildDoseRequests(
   context: ServiceContext,
   doses: readonly ScheduledDose[],
+  now: Date,
 ): NotificationRequest[] {
   const { followUpMinutes, showsNamesInNotifications: showsNames } = getPreferences(context);
-  const { reminders, endsAt } = planReminders({
-    doses,
-    snoozes: getSnoozes(context),
-    followUpMinutes,
-    now: context.clock.getNow(),
-  });
+  const plan = planReminders({ doses, snoozes: getSnoozes(context), followUpMinutes, now });
   const textOptions = {
     compounds: selectCompounds(context.db),
     formatter: createFormatter(context.locale.getSettings()),
     showsNames,
   };
-
-  const requests = reminders.map((reminder): NotificationRequest => ({
+  const buildRequest = (reminder: DoseReminder): NotificationRequest => ({
     id: `dose-${reminder.fireAt}`,
     kind: 'dose',
     fireAt: reminder.fireAt,
@@ -91,28 +98,32 @@ function buildDoseRequests(
       slot,
       scheduleVersionId,
     })),
-  }));
-  if (endsAt === null) return requests;
-  return [
-    ...requests,
-    {
-      id: 'plan-end',
-      kind: 'planEnd',
-      fireAt: endsAt,
+  });
+
+  const requests = plan.reminders.map(buildRequest);
+  if (plan.finalReminder) {
+    const request = buildRequest(plan.finalReminder);
+    requests.push({ ...request, kind: 'planEnd', body: FINAL_REMINDER_BODY, showsNames: false });
+  }
+  const lastOpenedDate = storedLastOpenedDate.read(context) ?? toLocalDate(now);
+  const warningInstant = findWarningInstant(plan, lastOpenedDate, now);
+  if (warningInstant) {
+    requests.push({
+      id: 'plan-warning',
+      kind: 'planWarning',
+      fireAt: warningInstant,
       trigger: 'wallClock',
-      ...PLAN_END_TEXT,
+      ...PLAN_WARNING_TEXT,
       showsNames: false,
       doses: [],
-    },
-  ];
+    });
+  }
+  return requests;
 }
 
-function buildStockRequests(context: ServiceContext): NotificationRequest[] {
+export function buildStockRequests(context: ServiceContext): NotificationRequest[] {
   const showsNames = getPreferences(context).showsNamesInNotifications;
-  const now = context.clock.getNow().toISOString();
   return listStockNotifications(context)
-    .filter(({ fireAt }) => fireAt > now)
-    .sort((left, right) => Date.parse(left.fireAt) - Date.parse(right.fireAt))
     .slice(0, MAX_STOCK_REMINDERS)
     .map((notification) => ({
       ...notification,
@@ -121,12 +132,4 @@ function buildStockRequests(context: ServiceContext): NotificationRequest[] {
       showsNames,
       doses: [],
     }));
-}
-
-/** Everything that should be pending now. `doses` is the result of `listDosesToRemind`. */
-export function buildNotificationRequests(
-  context: ServiceContext,
-  doses: readonly ScheduledDose[],
-): NotificationRequest[] {
-  return [...buildDoseRequests(context, doses), ...buildStockRequests(context)];
 }

@@ -21,8 +21,9 @@ async function runBackgroundJobs(store: AppStore): Promise<void> {
   for (const runJob of BACKGROUND_JOBS) await runJob(store).catch((error) => errors.push(error));
   // Waits for the changes that the jobs made to reach the pending reminders.
   await reconcileReminders(store.context, { isFullRebuild: false });
-  if (errors.length > 0)
+  if (errors.length > 0) {
     throw new Error(`${errors.length} background jobs failed`, { cause: errors[0] });
+  }
 }
 
 /** Call while the entry module loads. */

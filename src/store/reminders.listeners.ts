@@ -5,6 +5,7 @@ import { reconcileReminders } from '@/services/reconcileReminders.service';
 import { api } from './api';
 import type { StartAppListening } from './createAppStore';
 import { appForegrounded, appLaunched, isDataChangeAction } from './lifecycleActions';
+import { waitWhileActive } from './waitWhileActive';
 
 /** Lets the screen render a change before planning occupies the JavaScript thread. */
 const RECONCILE_DELAY_MS = 100;
@@ -17,10 +18,9 @@ export function registerReminderListeners(startListening: StartAppListening): vo
   for (const { predicate, isFullRebuild } of triggers) {
     startListening({
       predicate,
-      effect: async (_action, { cancelActiveListeners, delay, dispatch, extra: context }) => {
+      effect: async (_action, { cancelActiveListeners, dispatch, pause, extra: context }) => {
         cancelActiveListeners();
-        // Android suspends timers in the background.
-        if (context.appLifecycle.getState() === 'active') await delay(RECONCILE_DELAY_MS);
+        await pause(waitWhileActive(context.appLifecycle, RECONCILE_DELAY_MS));
         await reconcileReminders(context, { isFullRebuild });
         dispatch(api.util.invalidateTags(['Reminders']));
       },

@@ -1,9 +1,6 @@
 import type { NotificationResponse } from '@/domain/reminders/notificationRequest';
-import {
-  deferResponse,
-  hasTimeZoneChanged,
-  takeDeferredResponse,
-} from '@/services/timeZone.service';
+import { deferResponse, takeDeferredResponse } from '@/services/notificationResponse.service';
+import { hasTimeZoneChanged } from '@/services/timeZone.service';
 
 import type { AppThunk } from './createAppStore';
 
@@ -31,4 +28,13 @@ export function subscribeToNotificationResponses(
     if (deferredResponse) deliverResponse(deferredResponse);
     return context.notifications.addResponseListener(deliverResponse);
   };
+}
+
+/**
+ * Stores responses for the next subscription, since a time-zone reload loses the copy that the
+ * native module holds. Returns a function that stops doing so.
+ */
+export function deferNotificationResponses(): AppThunk<() => void> {
+  return (_dispatch, _getState, context) =>
+    context.notifications.addResponseListener((response) => deferResponse(context, response));
 }

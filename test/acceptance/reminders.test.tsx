@@ -5,10 +5,8 @@ import { press, renderApp } from '../support/renderApp';
 import { seedScheduledCompound } from '../support/scheduledDoseBuilders';
 
 it('acceptance check 12: in airplane mode a dose is logged and the next reminder stays scheduled', async () => {
-  const fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
   const { context } = await renderApp({
     seed(context) {
-      Object.assign(context, { fetch });
       context.billing.mode = 'unreachable';
       seedScheduledCompound(context);
     },
@@ -23,5 +21,5 @@ it('acceptance check 12: in airplane mode a dose is logged and the next reminder
   await waitForPendingRequests(context, ([request]) =>
     expect(request?.fireAt).toBe('2027-01-05T08:00:00.000Z'),
   );
-  expect(fetch).not.toHaveBeenCalled();
+  expect(context.http.requests).toEqual([]);
 });

@@ -112,6 +112,20 @@ describe('scheduling', () => {
     expect(input?.content).not.toHaveProperty('categoryIdentifier');
   });
 
+  it('registers each category once for concurrent requests', async () => {
+    const notifications = createNotifications();
+    await Promise.all([notifications.schedule(REQUEST), notifications.schedule(REQUEST)]);
+    expect(library.setNotificationCategoryAsync).toHaveBeenCalledTimes(2);
+  });
+
+  it('registers the categories again after a failure', async () => {
+    const notifications = createNotifications();
+    library.setNotificationCategoryAsync.mockRejectedValueOnce(new Error('native call failed'));
+    await expect(notifications.schedule(REQUEST)).rejects.toThrow('native call failed');
+    await notifications.schedule(REQUEST);
+    expect(library.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  });
+
   it('reads back its own requests and ignores others', async () => {
     const input = await getScheduledInput();
     const nativeRequests = JSON.parse(JSON.stringify([input, { content: {} }]));
@@ -177,5 +191,18 @@ describe('responses', () => {
     createNotifications().addResponseListener(listener);
     expect(listener.mock.calls).toEqual([[{ action, request: REQUEST }]]);
     expect(library.clearLastNotificationResponse).toHaveBeenCalled();
+  });
+
+  it('delivers a response once when it also arrives as an event', () => {
+    const notification = {
+      date: 1,
+      request: { identifier: REQUEST.id, content: { data: REQUEST } },
+    };
+    const response = { actionIdentifier: 'log', notification } as never;
+    library.getLastNotificationResponse.mockReturnValue(response);
+    const listener = jest.fn();
+    createNotifications().addResponseListener(listener);
+    library.addNotificationResponseReceivedListener.mock.calls[0]?.[0](response);
+    expect(listener).toHaveBeenCalledTimes(1);
   });
 });

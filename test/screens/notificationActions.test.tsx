@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { doseLogs } from '@/db/schema/doseLogs';
+import { deferResponse, takeDeferredResponse } from '@/services/notificationResponse.service';
 import { updatePreferences } from '@/services/preferences.service';
 import { pauseSchedule, saveSchedule } from '@/services/schedule.service';
-import { deferResponse, takeDeferredResponse } from '@/services/timeZone.service';
 import { addVials } from '@/services/vial.service';
 
 import type { TestContext } from '../support/createTestContext';
@@ -25,6 +25,20 @@ async function setUp(now = '2027-01-04T08:05') {
   const [request] = await waitForReminders(context);
   context.clock.setNow(now);
   return { context, request, compoundId: request.doses[0].compoundId };
+}
+
+/** As `setUp`, behind the app lock. */
+async function setUpLockedApp() {
+  const { context } = await renderApp({
+    seed(context) {
+      seedScheduledCompound(context);
+      updatePreferences(context, { isAppLockEnabled: true });
+    },
+  });
+  const [request] = await waitForReminders(context);
+  context.deviceLock.result = 'failed';
+  await reopenApp(context, '2027-01-04T08:05');
+  return { context, request };
 }
 
 describe('Log and Skip', () => {
@@ -62,16 +76,7 @@ describe('Log and Skip', () => {
   });
 
   it('waits for the app to be unlocked', async () => {
-    const { context } = await renderApp({
-      now: '2027-01-04T07:59',
-      seed(context) {
-        seedScheduledCompound(context);
-        updatePreferences(context, { isAppLockEnabled: true });
-      },
-    });
-    const [request] = await waitForReminders(context);
-    context.deviceLock.result = 'failed';
-    await reopenApp(context, '2027-01-04T08:05');
+    const { context, request } = await setUpLockedApp();
 
     await respondToNotification(context, { action: 'log', request });
     expect(listLogs(context)).toEqual([]);
@@ -80,6 +85,13 @@ describe('Log and Skip', () => {
     await press('Unlock');
     expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
     expect(listLogs(context)).toHaveLength(1);
+  });
+
+  it('logs the dose although the notification cannot be dismissed', async () => {
+    const { context, request } = await setUp();
+    jest.spyOn(context.notifications, 'dismiss').mockRejectedValue(new Error('native call failed'));
+    await respondToNotification(context, { action: 'log', request });
+    expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
   });
 
   it('makes one log when the response is delivered twice', async () => {
@@ -130,16 +142,16 @@ describe('other responses', () => {
     expect(listLogs(context)).toEqual([]);
   });
 
-  it('opens Inventory from a stock alert', async () => {
-    const { context } = await renderApp({
+  it('opens Inventory from a stock alert that launches the app', async () => {
+    await renderApp({
       isPaid: true,
-      seed: (context) =>
-        addVials(context, { compoundId: seedScheduledCompound(context), totalMicros: 2_000_000 }),
+      async seed(context) {
+        addVials(context, { compoundId: seedScheduledCompound(context), totalMicros: 2_000_000 });
+        await reconcileDoseReminders(context);
+        const [request] = await context.notifications.listPending();
+        context.notifications.sendResponse({ action: 'open', request });
+      },
     });
-    const [request] = await waitForPendingRequests(context, ([first]) =>
-      expect(first?.kind).toBe('stock'),
-    );
-    await respondToNotification(context, { action: 'open', request });
     expect(await screen.findByRole('heading', { name: 'Inventory' })).toBeOnTheScreen();
   });
 });
@@ -171,6 +183,13 @@ describe('after the time zone has changed', () => {
     setTimeZone('America/Chicago');
     await respondToNotification(context, { action: 'log', request });
     expect(listLogs(context)).toEqual([]);
+    expect(takeDeferredResponse(context)).toEqual({ action: 'log', request });
+  });
+
+  it('keeps a response that arrives behind the app lock', async () => {
+    const { context, request } = await setUpLockedApp();
+    setTimeZone('America/Chicago');
+    await respondToNotification(context, { action: 'log', request });
     expect(takeDeferredResponse(context)).toEqual({ action: 'log', request });
   });
 

@@ -226,6 +226,13 @@ describe('reminder problems', () => {
     await waitFor(() => expect(screen.queryByText('Some reminders could not be set')).toBeNull());
   });
 
+  it('reports a failure when the pending reminders cannot be read', async () => {
+    await renderToday('2027-01-04T07:00', {}, ({ notifications }) =>
+      jest.spyOn(notifications, 'listPending').mockRejectedValue(new Error('native call failed')),
+    );
+    expect(await screen.findByText('Some reminders could not be set')).toBeOnTheScreen();
+  });
+
   it('rebuilds reminders that the system dropped, and shows the 08:00 dose as overdue', async () => {
     const context = await renderToday('2027-01-04T07:00');
     await waitForReminders(context);

@@ -6,25 +6,20 @@ import { addVials } from '@/services/vial.service';
 
 import { listNotificationActions } from '../../dev/fakes/FakeNotifications';
 import { createTestContext } from '../support/createTestContext';
-import { reconcileDoseReminders, reconcileReminderTimes } from '../support/reminderHelpers';
-import type { VersionOverrides } from '../support/scheduleBuilders';
+import {
+  MONDAY_AT_EIGHT,
+  reconcileDoseReminders,
+  reconcileReminderTimes,
+  setUpReminders,
+} from '../support/reminderHelpers';
 import { seedScheduledCompound } from '../support/scheduledDoseBuilders';
 import { grantPaidTier } from '../support/setTier';
 
 const expectedDose = { date: '2027-01-04', slot: 'morning' } as const;
-const MONDAY_AT_EIGHT = '2027-01-04T08:00:00.000Z';
-
-/** A daily 08:00 dose whose reminders are pending, on Monday at 07:00. */
-async function setUp(schedule?: VersionOverrides) {
-  const context = await createTestContext();
-  const compoundId = seedScheduledCompound(context, schedule);
-  await reconcileDoseReminders(context);
-  return { context, compoundId, notifications: context.notifications };
-}
 
 describe('after a log', () => {
   it('cancels the reminder of a dose logged early, and restores it on Undo', async () => {
-    const { context, compoundId } = await setUp();
+    const { context, compoundId } = await setUpReminders();
     context.clock.setNow('2027-01-04T07:55');
     const { log } = logDose(context, { compoundId, expectedDose });
     expect(await reconcileReminderTimes(context)).not.toContain(MONDAY_AT_EIGHT);
@@ -35,7 +30,7 @@ describe('after a log', () => {
   });
 
   it('does not remind again when the morning time moves to 09:00', async () => {
-    const { context, compoundId } = await setUp();
+    const { context, compoundId } = await setUpReminders();
     context.clock.setNow('2027-01-04T08:30');
     logDose(context, { compoundId, expectedDose });
     updatePreferences(context, { slotTimes: { morning: '09:00', noon: '12:00', night: '20:00' } });
@@ -43,7 +38,7 @@ describe('after a log', () => {
   });
 
   it('still reminds on Tuesday when Monday’s 23:30 dose is logged at 00:20', async () => {
-    const { context, compoundId } = await setUp({
+    const { context, compoundId } = await setUpReminders({
       slots: ['night'],
       slotTimes: { night: '23:30' },
     });
@@ -53,7 +48,7 @@ describe('after a log', () => {
   });
 
   it('keeps a shared reminder for the other two doses, without a Log action', async () => {
-    const { context, compoundId } = await setUp();
+    const { context, compoundId } = await setUpReminders();
     const otherIds = ['BPC-157', 'TB-500'].map((name) => seedScheduledCompound(context, {}, name));
     logDose(context, { compoundId, expectedDose });
     const [request] = await reconcileDoseReminders(context);
@@ -62,7 +57,7 @@ describe('after a log', () => {
   });
 
   it('dismisses a delivered reminder only once all its doses are logged', async () => {
-    const { context, compoundId, notifications } = await setUp();
+    const { context, compoundId, notifications } = await setUpReminders();
     const otherId = seedScheduledCompound(context, {}, 'BPC-157');
     await reconcileDoseReminders(context);
     context.clock.setNow('2027-01-04T08:05');
@@ -79,7 +74,7 @@ describe('after a log', () => {
 
 describe('privacy', () => {
   it('names no compound or amount by default', async () => {
-    const { context } = await setUp({ slots: ['night'] });
+    const { context } = await setUpReminders({ slots: ['night'] });
     expect((await reconcileDoseReminders(context))[0]).toMatchObject({
       title: 'Time for your night dose',
       body: 'Open Vialnote to log it.',
@@ -87,13 +82,13 @@ describe('privacy', () => {
   });
 
   it('names the compound and amount when asked to', async () => {
-    const { context } = await setUp();
+    const { context } = await setUpReminders();
     updatePreferences(context, { showsNamesInNotifications: true });
     expect((await reconcileDoseReminders(context))[0]?.body).toBe('Semaglutide 1 mg');
   });
 
   it('removes names from pending and delivered dose and stock notifications', async () => {
-    const { context, compoundId, notifications } = await setUp();
+    const { context, compoundId, notifications } = await setUpReminders();
     const listTexts = async () =>
       [...(await notifications.listPending()), ...(await notifications.listPresented())].map(
         ({ kind, title, body }) => `${kind}: ${title} ${body}`,
@@ -115,27 +110,36 @@ describe('privacy', () => {
 
 describe('the operating system', () => {
   it('is asked for nothing when the plan is unchanged', async () => {
-    const { context, notifications } = await setUp();
+    const { context, notifications } = await setUpReminders();
     const schedule = jest.spyOn(notifications, 'schedule');
     await reconcileReminders(context, { isFullRebuild: false });
     expect(schedule).not.toHaveBeenCalled();
   });
 
   it('is given every request again on a full rebuild', async () => {
-    const { context, notifications } = await setUp();
+    const { context, notifications } = await setUpReminders();
     const schedule = jest.spyOn(notifications, 'schedule');
     await reconcileReminders(context, { isFullRebuild: true });
     expect(schedule).toHaveBeenCalledTimes((await notifications.listPending()).length);
   });
 
   it('keeps an inexact alarm that is running late', async () => {
-    const { context, notifications } = await setUp();
+    const { context, notifications } = await setUpReminders();
     const pendingRequests = await notifications.listPending();
     jest.spyOn(notifications, 'listPending').mockResolvedValue(pendingRequests);
     const cancel = jest.spyOn(notifications, 'cancel');
     context.clock.setNow('2027-01-04T08:20');
     await reconcileReminders(context, { isFullRebuild: true });
     expect(cancel).not.toHaveBeenCalled();
+  });
+
+  it('is not given a pending request again moments before it fires', async () => {
+    const { context, notifications } = await setUpReminders();
+    const schedule = jest.spyOn(notifications, 'schedule');
+    context.clock.setNow('2027-01-04T07:59:58');
+    await reconcileReminders(context, { isFullRebuild: true });
+    expect(schedule.mock.calls.map(([{ fireAt }]) => fireAt)).not.toContain(MONDAY_AT_EIGHT);
+    expect((await notifications.listPending())[0]?.fireAt).toBe(MONDAY_AT_EIGHT);
   });
 
   it('receives one run at a time', async () => {
@@ -147,14 +151,14 @@ describe('the operating system', () => {
   });
 
   it('holds nothing once reminders are turned off', async () => {
-    const { context, notifications } = await setUp();
+    const { context, notifications } = await setUpReminders();
     updatePreferences(context, { areRemindersEnabled: false });
     await reconcileDoseReminders(context);
     expect(await notifications.listPending()).toEqual([]);
   });
 
   it('keeps a test reminder through reconciliation', async () => {
-    const { context, notifications } = await setUp();
+    const { context, notifications } = await setUpReminders();
     await sendTestReminder(context);
     await reconcileDoseReminders(context);
     expect((await notifications.listPending())[0]?.kind).toBe('test');
@@ -163,7 +167,7 @@ describe('the operating system', () => {
 
 describe('getReminderStatus', () => {
   it('reports the next reminder and how far the plan reaches without a gap', async () => {
-    const { context } = await setUp();
+    const { context } = await setUpReminders();
     seedScheduledCompound(context, { startDate: '2027-03-29' }, 'Testosterone');
     await reconcileDoseReminders(context);
     expect(await getReminderStatus(context)).toEqual({
@@ -174,7 +178,7 @@ describe('getReminderStatus', () => {
   });
 
   it('reports a scheduling failure until a later run succeeds', async () => {
-    const { context, notifications } = await setUp();
+    const { context, notifications } = await setUpReminders();
     notifications.scheduleError = new Error('alarm limit reached');
     await reconcileReminders(context, { isFullRebuild: true });
     expect((await getReminderStatus(context)).problem).toBe('schedulingFailed');

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { MAX_PENDING_NOTIFICATIONS } from '@/domain/reminders/notificationRequest';
+import { MAX_DOSE_REMINDERS } from '@/domain/reminders/planReminders';
 import { SLOTS } from '@/domain/schedule/slot';
 import { addDays } from '@/domain/time/localDate';
 import { logDose } from '@/services/dose.service';
@@ -28,10 +29,11 @@ describe('which doses are reminded', () => {
     const doses = listScheduledDoses(context, {
       range: { startDate: '2027-01-04', endDate: '2027-01-18' },
     });
-    expect(times).toEqual(doses.slice(0, 52).map(({ dueAt }) => dueAt));
-    expect((await context.notifications.listPending()).slice(52)).toMatchObject([
-      { kind: 'planEnd', fireAt: doses[52]?.dueAt },
-    ]);
+    expect(times).toEqual(doses.slice(0, MAX_DOSE_REMINDERS).map(({ dueAt }) => dueAt));
+    expect((await context.notifications.listPending()).at(-1)).toMatchObject({
+      kind: 'planEnd',
+      fireAt: doses[MAX_DOSE_REMINDERS]?.dueAt,
+    });
   });
 
   it('reminds about a dose that is 84 days off', async () => {

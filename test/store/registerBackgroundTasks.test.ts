@@ -14,8 +14,9 @@ it('extends the reminder plan without a React tree', async () => {
   adapters.clock.setNow('2027-01-14T03:00');
   await adapters.backgroundScheduler.runTask();
 
-  expect((await adapters.notifications.listPending()).slice(-2)).toMatchObject([
+  expect((await adapters.notifications.listPending()).slice(-3)).toMatchObject([
     { kind: 'dose', fireAt: '2027-01-28T08:00:00.000Z' },
+    { kind: 'planWarning' },
     { kind: 'planEnd' },
   ]);
 });

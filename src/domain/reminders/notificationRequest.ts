@@ -16,7 +16,8 @@ const remindedDoseSchema = z.object({
 /** Validates the copy of a request that the operating system hands back. */
 export const notificationRequestSchema = z.object({
   id: z.string(),
-  kind: z.enum(['dose', 'stock', 'planEnd', 'test']),
+  /** `planEnd` is a dose reminder that also asks the user to open the app; `planWarning` only asks. */
+  kind: z.enum(['dose', 'stock', 'planEnd', 'planWarning', 'test']),
   /** An ISO instant. */
   fireAt: z.string(),
   /** `wallClock` keeps the local time of `fireAt` after travel, where the platform supports it. */
@@ -25,7 +26,7 @@ export const notificationRequestSchema = z.object({
   body: z.string(),
   /** Whether the text may name a compound or an amount. */
   showsNames: z.boolean(),
-  /** Empty unless `kind` is `dose`. */
+  /** Empty unless `kind` is `dose` or `planEnd`. */
   doses: z.array(remindedDoseSchema),
 });
 
@@ -35,11 +36,12 @@ export type NotificationRequest = z.infer<typeof notificationRequestSchema>;
 export const NOTIFICATION_ACTION_LABELS = { log: 'Log', skip: 'Skip', snooze: 'Snooze' } as const;
 export type NotificationAction = keyof typeof NOTIFICATION_ACTION_LABELS;
 
-export interface NotificationResponse {
+export const notificationResponseSchema = z.object({
   /** `open` is a tap on the notification itself. */
-  action: NotificationAction | 'open';
-  request: NotificationRequest;
-}
+  action: z.enum(['open', 'log', 'skip', 'snooze']),
+  request: notificationRequestSchema,
+});
+export type NotificationResponse = z.infer<typeof notificationResponseSchema>;
 
 /** The buttons of each category. One tap must never record doses that the user cannot see. */
 export const NOTIFICATION_CATEGORIES = {

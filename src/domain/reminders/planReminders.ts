@@ -7,10 +7,11 @@ import type { IsoInstant } from '../time/wallClock';
 
 const PLAN_DAYS = 14;
 
-// Of the 64 requests that iOS keeps, these leave one for the end-of-plan notice and four for a
-// test reminder and for Android alarms that are running late.
-export const MAX_DOSE_REMINDERS = 52;
+// Of the 64 requests that iOS keeps, these leave one each for the final reminder, the warning
+// before it and a test reminder.
+export const MAX_DOSE_REMINDERS = 48;
 export const MAX_STOCK_REMINDERS = 7;
+export const MAX_RETAINED_REQUESTS = 6;
 
 /** The end of each snooze, by `getDoseKey`. */
 export type Snoozes = Record<string, IsoInstant>;
@@ -25,8 +26,8 @@ export interface DoseReminder {
 export interface ReminderPlan {
   /** In order of `fireAt`, with at most one per instant. */
   reminders: DoseReminder[];
-  /** When the first dose without a reminder is due. Null when the plan covers every dose. */
-  endsAt: IsoInstant | null;
+  /** For the first doses that `reminders` leaves out. Null when it covers every dose. */
+  finalReminder: DoseReminder | null;
 }
 
 interface PlanOptions {
@@ -109,6 +110,6 @@ export function planReminders(options: PlanOptions): ReminderPlan {
     .sort(compareByFireAt);
 
   const plannedInstants = new Set(reminders.map(({ fireAt }) => fireAt));
-  const endsAt = futureDoses.find(({ dueAt }) => !plannedInstants.has(dueAt))?.dueAt ?? null;
-  return { reminders, endsAt };
+  const endsAt = futureDoses.find(({ dueAt }) => !plannedInstants.has(dueAt))?.dueAt;
+  return { reminders, finalReminder: candidates.find(({ fireAt }) => fireAt === endsAt) ?? null };
 }

@@ -113,11 +113,15 @@ export function createNotifications(): Notifications {
     }),
   });
 
-  let isRegistered = false;
-  async function ensureRegistered() {
-    if (!isRegistered) await registerChannelsAndCategories();
-    isRegistered = true;
+  let registration: Promise<void> | undefined;
+  function ensureRegistered() {
+    registration ??= registerChannelsAndCategories().catch((error: unknown) => {
+      registration = undefined;
+      throw error;
+    });
+    return registration;
   }
+  let lastResponseKey: string | undefined;
 
   return {
     getPermission: async () => resolvePermission(await ExpoNotifications.getPermissionsAsync()),
@@ -152,6 +156,10 @@ export function createNotifications(): Notifications {
       function deliverResponse(response: ExpoNotifications.NotificationResponse) {
         ExpoNotifications.clearLastNotificationResponse();
         const { actionIdentifier, notification } = response;
+        // A response can arrive both as an event and as the last response.
+        const responseKey = `${notification.request.identifier}/${notification.date}/${actionIdentifier}`;
+        if (responseKey === lastResponseKey) return;
+        lastResponseKey = responseKey;
         const action = isNotificationAction(actionIdentifier) ? actionIdentifier : 'open';
         const [request] = parseRequests([notification.request]);
         if (request) listener({ action, request });

@@ -35,13 +35,13 @@ describe('planReminders', () => {
   });
 
   it('plans 14 days ahead and ends at the first dose after them', () => {
-    const { reminders, endsAt } = createPlan(buildDailyDoses('2027-01-19'));
+    const { reminders, finalReminder } = createPlan(buildDailyDoses('2027-01-19'));
     expect(reminders.at(-1)?.fireAt).toBe(toIsoInstant('2027-01-18T08:00'));
-    expect(endsAt).toBe(toIsoInstant('2027-01-19T08:00'));
+    expect(finalReminder?.fireAt).toBe(toIsoInstant('2027-01-19T08:00'));
   });
 
   it('has no end when the schedule ends inside the plan', () => {
-    expect(createPlan(buildDailyDoses('2027-01-10')).endsAt).toBeNull();
+    expect(createPlan(buildDailyDoses('2027-01-10')).finalReminder).toBeNull();
   });
 
   it('keeps a distant next dose when nearer ones exceed the cap', () => {

@@ -16,7 +16,9 @@ export function ReminderNotice() {
   const { links } = useAdapters();
   const { showError } = useToasts();
   const { problem } = useGetReminderStatusQuery(undefined, {
-    selectFromResult: ({ data }) => ({ problem: data?.problem ?? null }),
+    selectFromResult: ({ data, isError }) => ({
+      problem: isError ? ('schedulingFailed' as const) : data?.problem,
+    }),
   });
   const [requestPermission] = useRequestNotificationPermissionMutation();
   const [openExactAlarmSettings] = useOpenExactAlarmSettingsMutation();

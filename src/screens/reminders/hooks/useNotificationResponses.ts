@@ -8,7 +8,10 @@ import { useQuickLog } from '@/screens/doses/useQuickLog';
 import type { ResponseOutcome } from '@/services/notificationResponse.service';
 import { useAppDispatch, useFormatter } from '@/store/hooks';
 import { useResolveNotificationResponseMutation } from '@/store/reminders.api';
-import { subscribeToNotificationResponses } from '@/store/reminders.thunks';
+import {
+  deferNotificationResponses,
+  subscribeToNotificationResponses,
+} from '@/store/reminders.thunks';
 import { useIsAppLocked } from '@/store/useIsAppLocked';
 
 function useApplyOutcome() {
@@ -39,8 +42,9 @@ function useApplyOutcome() {
       }
       case 'unscheduled':
         showToast({ message: 'That dose is no longer on your schedule', tone: 'warning' });
-        if (outcome.status === 'taken')
+        if (outcome.status === 'taken') {
           openDoseSheet({ type: 'manual', compoundId: outcome.compoundId });
+        }
     }
   };
 }
@@ -58,14 +62,16 @@ export function useNotificationResponses(): void {
     navigation.navigate('Tabs', { screen: 'Today' }, { pop: true }),
   );
   const handleResponse = useEffectEvent((response: NotificationResponse) => {
-    if (response.request.kind === 'stock')
+    if (response.request.kind === 'stock') {
       navigation.navigate('Inventory', undefined, { pop: true });
-    else showToday();
+    } else {
+      showToday();
+    }
     resolveResponse(response).unwrap().then(applyOutcome).catch(showError);
   });
 
   useEffect(() => {
-    if (isAppLocked) return;
+    if (isAppLocked) return dispatch(deferNotificationResponses());
     return dispatch(
       subscribeToNotificationResponses(
         (response) => handleResponse(response),
