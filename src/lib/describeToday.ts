@@ -2,6 +2,7 @@ import type { DoseLog } from '@/domain/dose/doseLog';
 import type { ScheduledDose } from '@/domain/dose/scheduledDose';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import { countDaysBetween, toLocalDate, type LocalDate } from '@/domain/time/localDate';
+import { toRecordedTime } from '@/domain/time/toRecordedTime';
 
 import type { Formatter } from './createFormatter';
 import { formatDatePattern, formatMediumDate } from './formatDate';
@@ -32,20 +33,25 @@ export function describeDueTime(dose: ScheduledDose, now: Date, formatter: Forma
   return day.charAt(0).toUpperCase() + day.slice(1);
 }
 
+function formatWait(waitMs: number): string {
+  // Only an exempt dose is this late without being overdue.
+  if (waitMs <= -HOUR_MS) return 'earlier today';
+  if (waitMs <= 0) return 'due now';
+  const unitMs = waitMs < HOUR_MS ? MINUTE_MS : HOUR_MS;
+  return `in ${formatDuration(Math.max(1, Math.round(waitMs / unitMs)) * unitMs)}`;
+}
+
 /** For the summary: "8:00 PM · in 6 h", "8:00 AM · due now", "Tomorrow · 8:00 AM". */
 export function describeWait(dose: ScheduledDose, now: Date, formatter: Formatter): string {
   const dueTime = describeDueTime(dose, now, formatter);
   const dueAt = new Date(dose.dueAt);
   if (dose.state === 'overdue') return dueTime;
-  if (dose.date !== toLocalDate(now))
+  if (dose.date !== toLocalDate(now)) {
     return joinDetails(dueTime, formatter.formatTimeOfInstant(dueAt));
-
-  const waitMs = dueAt.getTime() - now.getTime();
-  const unitMs = waitMs < HOUR_MS ? MINUTE_MS : HOUR_MS;
-  const wait =
-    waitMs > 0 ? `in ${formatDuration(Math.round(waitMs / unitMs) * unitMs)}` : 'due now';
+  }
   // No-break spaces keep the phrase on one line.
-  return joinDetails(dueTime, wait.replaceAll(' ', '\u00a0'));
+  const wait = formatWait(dueAt.getTime() - now.getTime()).replaceAll(' ', '\u00a0');
+  return joinDetails(dueTime, wait);
 }
 
 /** "50 mg · 8:04 AM · Left thigh", or "Skipped". */
@@ -60,7 +66,7 @@ export function describeLog(log: DoseLog, today: LocalDate, formatter: Formatter
   const details = joinDetails(
     formatter.formatAmount(log.amountMicros, log.unit),
     localDate === today
-      ? formatter.formatTimeOfInstant(new Date(log.takenAt))
+      ? formatter.formatTime(toRecordedTime(log.takenAt, log.utcOffsetMinutes))
       : `Taken ${formatNearbyDate(localDate, today)}`,
     log.isExtra ? 'Extra' : otherDose,
   );

@@ -13,6 +13,7 @@ describe('describeWait on Monday at 14:02', () => {
     ['8:00 PM · in 6 h', { slot: 'night' }],
     ['2:30 PM · in 28 min', { time: '14:30' }],
     ['2:00 PM · due now', { time: '14:00', state: 'due' }],
+    ['8:00 AM · earlier today', { state: 'due', isExempt: true }],
     ['Overdue 6 h', { state: 'overdue' }],
     ['Overdue since yesterday', { date: '2027-01-03', state: 'overdue' }],
     ['Tomorrow · 8:00 AM', { date: '2027-01-05' }],
@@ -30,6 +31,7 @@ describe('describeLog on Monday', () => {
     ['1 mg · 8:04 AM · Extra', { isExtra: true }],
     ['1 mg · 8:04 AM · For Thursday', { scheduledDate: '2027-01-07' }],
     ['1 mg · Taken yesterday', { localDate: '2027-01-03' }],
+    ['1 mg · 9:04 AM', { takenAt: '2027-01-04T08:04:00.000Z', utcOffsetMinutes: 60 }],
     ['Skipped', { status: 'skipped' }],
   ])('returns "%s"', (expectedText, log) => {
     expect(describeLog(buildLogAt('2027-01-04T08:04', log), '2027-01-04', formatter)).toBe(

@@ -31,12 +31,20 @@ function getVersion(versions: readonly ScheduleVersion[], dose: ExpectedDose): S
   return version;
 }
 
-/** An edit does not excuse a dose that the schedule already expected when its time came. */
+/**
+ * Whether the dose was added after its time had passed. An edit does not excuse a dose that the
+ * schedule already expected on that date, in the same slot or in one that the edit removed.
+ */
 function predatesSchedule(versions: readonly ScheduleVersion[], dose: ExpectedDose, dueAt: string) {
   if (getVersion(versions, dose).validFrom <= dueAt) return false;
-  const earlierVersions = versions.filter(({ validFrom }) => validFrom <= dueAt);
-  const range = { startDate: dose.date, endDate: dose.date };
-  return !expandSchedule(earlierVersions, range).some(({ slot }) => slot === dose.slot);
+  const listSlots = (source: readonly ScheduleVersion[]) =>
+    expandSchedule(source, { startDate: dose.date, endDate: dose.date }).map(({ slot }) => slot);
+  const earlierSlots = listSlots(versions.filter(({ validFrom }) => validFrom <= dueAt));
+  const slots = listSlots(versions);
+  const removedCount = earlierSlots.filter((slot) => !slots.includes(slot)).length;
+  const newSlots = slots.filter((slot) => !earlierSlots.includes(slot));
+  // The latest new slots take the place of the removed ones.
+  return newSlots.reverse().slice(removedCount).includes(dose.slot);
 }
 
 /** Whether an unlogged dose from an earlier day is still short of halfway to the next one. */

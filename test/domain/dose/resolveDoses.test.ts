@@ -58,6 +58,19 @@ describe('a slot that passed before its schedule was saved', () => {
   it('stays overdue when the previous version expected it too', () => {
     expect(getMondayStates('2027-01-04T15:00', [buildVersion(), lateVersion])).toEqual(['overdue']);
   });
+
+  it('stays on Today after midnight when the edit moved the dose from a later slot', () => {
+    const nightVersion = buildVersion({ ...MONDAYS, slots: ['night'] });
+    expect(getMondayStates('2027-01-05T07:00', [nightVersion, lateVersion])).toEqual(['overdue']);
+  });
+
+  it('is not overdue when the edit added it to the day', () => {
+    const versions = [
+      buildVersion({ ...MONDAYS, slots: ['night'] }),
+      { ...lateVersion, slots: ['morning', 'night'] } satisfies ScheduleVersion,
+    ];
+    expect(getMondayStates('2027-01-04T15:00', versions)).toEqual(['due', 'upcoming']);
+  });
 });
 
 describe('a locked compound', () => {

@@ -1,6 +1,6 @@
+import type { LucideIcon } from 'lucide-react-native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import type { LucideIcon } from 'lucide-react-native';
 
 import { ListSection } from '@/components/list/ListSection';
 import { SLOT_ICONS } from '@/components/slotIcons';

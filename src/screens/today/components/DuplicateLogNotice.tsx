@@ -5,6 +5,7 @@ import { useDialogs } from '@/components/overlays/DialogProvider';
 import { useToasts } from '@/components/overlays/ToastProvider';
 import type { DoseLog } from '@/domain/dose/doseLog';
 import type { LocalDate } from '@/domain/time/localDate';
+import { toRecordedTime } from '@/domain/time/toRecordedTime';
 import type { CompoundDose } from '@/domain/today/todayOverview';
 import { formatMediumDate } from '@/lib/formatDate';
 import { joinDetails, SLOT_LABELS } from '@/lib/formatText';
@@ -26,7 +27,7 @@ export function DuplicateLogNotice({ dose, today }: { dose: CompoundDose; today:
   const describeEntry = (log: DoseLog) =>
     joinDetails(
       log.status === 'taken' ? formatter.formatAmount(log.amountMicros, log.unit) : 'Skipped',
-      formatter.formatTimeOfInstant(new Date(log.takenAt)),
+      formatter.formatTime(toRecordedTime(log.takenAt, log.utcOffsetMinutes)),
       log.site,
     );
 

@@ -19,7 +19,6 @@ export function FirstCompoundPrompt() {
       >
         <Button
           label="Add your first compound"
-
           onPress={() => navigation.navigate('CompoundEditor')}
         />
       </EmptyState>

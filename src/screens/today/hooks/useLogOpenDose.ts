@@ -1,10 +1,11 @@
+import { useRef } from 'react';
+
 import { useDialogs } from '@/components/overlays/DialogProvider';
 import { toLocalDate } from '@/domain/time/localDate';
 import type { CompoundDose } from '@/domain/today/todayOverview';
 import { formatLongDate } from '@/lib/formatDate';
 import { useQuickLog } from '@/screens/doses/useQuickLog';
 import { useAdapters, useFormatter } from '@/store/hooks';
-import { useRef } from 'react';
 
 /** Logs the scheduled amount. For a dose from an earlier day, first asks when it was taken. */
 export function useLogOpenDose(): (dose: CompoundDose) => Promise<void> {
