@@ -1,6 +1,8 @@
 import type { Page } from 'playwright-core';
 
 import type { DemoOutcome } from '../../dev/advisor/createDemoHttp';
+import { formatCompleteReply } from '../../dev/advisor/scriptedResponses';
+import { SAMPLE_LAB_REPORT } from '../../dev/labImport/sampleExtraction';
 import { importPdf, photographPages, readPages } from '../support/labImport';
 import { navigateTo, pressButton } from '../support/openApp';
 import type { Scene } from '../support/scene';
@@ -22,6 +24,19 @@ async function reviewPages(page: Page) {
   await page.getByRole('heading', { name: 'Check the results' }).waitFor();
 }
 
+/** Answers each page with a collection date of its own. */
+async function readTwoDraws(page: Page) {
+  await selectPages(page);
+  const streams = ['2026-12-29', '2026-10-01'].map((collectionDate) =>
+    formatCompleteReply(JSON.stringify({ ...SAMPLE_LAB_REPORT, collectionDate })).join(''),
+  );
+  await page.evaluate((bodies) => {
+    vialnoteDev.adapters.http.fetch = async () => new Response(bodies.shift());
+  }, streams);
+  await readPages(page);
+  await page.getByRole('heading', { name: 'Choose a date' }).waitFor();
+}
+
 async function saveReport(page: Page) {
   await reviewPages(page);
   await pressButton(page, 'Save report');
@@ -41,6 +56,7 @@ const scenes: Scene[] = [
   },
   { name: 'lab-import-progress', prepare: (page) => readWithOutcome(page, 'timedOut') },
   { name: 'lab-import-no-vision', prepare: (page) => readWithOutcome(page, 'noVision') },
+  { name: 'lab-import-dates', isMain: true, prepare: readTwoDraws },
   { name: 'lab-import-review', isMain: true, prepare: reviewPages },
   {
     name: 'lab-import-duplicate',

@@ -10,7 +10,8 @@ export function describeDuplicateReport(
   return `Your saved report of ${formatShortDate(date, today)} has ${repeatedRowCount} of these results.`;
 }
 
-export function describeEmptyPages(pageIndexes: readonly number[]): string {
+/** "page 2", "pages 1 and 3" */
+export function formatPageNumbers(pageIndexes: readonly number[]): string {
   const pageNumbers = formatList(pageIndexes.map((index) => String(index + 1)));
-  return `No results were found on ${pluralize(pageIndexes.length, 'page')} ${pageNumbers}.`;
+  return `${pluralize(pageIndexes.length, 'page')} ${pageNumbers}`;
 }

@@ -1,9 +1,6 @@
-import type { LocalDate } from '../time/localDate';
 import type { PageExtraction } from './parseExtraction';
 
 export interface ReportExtraction extends PageExtraction {
-  /** Collection dates besides `date` on pages with results, as when two reports were mixed. */
-  otherDates: LocalDate[];
   /** Indexes into the merged pages. */
   emptyPageIndexes: number[];
 }
@@ -12,7 +9,6 @@ export function mergeExtractions(pages: readonly PageExtraction[]): ReportExtrac
   const pagesWithRows = pages.filter(({ rows }) => rows.length > 0);
   // A cover page can be the only one that shows the date.
   const date = [...pagesWithRows, ...pages].find((page) => page.date)?.date ?? null;
-  const dates = new Set(pagesWithRows.flatMap((page) => page.date ?? []));
   // Overlapping photos repeat rows.
   const rowsByText = new Map(
     pages
@@ -24,7 +20,6 @@ export function mergeExtractions(pages: readonly PageExtraction[]): ReportExtrac
     date,
     time: pages.find((page) => page.date === date && page.time)?.time ?? null,
     rows: [...rowsByText.values()],
-    otherDates: [...dates].filter((otherDate) => otherDate !== date),
     emptyPageIndexes: pages.flatMap(({ rows }, index) => (rows.length === 0 ? index : [])),
   };
 }

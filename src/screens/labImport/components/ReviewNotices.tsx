@@ -3,9 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import type { ReportExtraction } from '@/domain/labImport/mergeExtractions';
-import { describeDuplicateReport, describeEmptyPages } from '@/lib/describeExtraction';
-import { formatShortDate } from '@/lib/formatDate';
-import { formatCount, formatList } from '@/lib/formatText';
+import { describeDuplicateReport, formatPageNumbers } from '@/lib/describeExtraction';
+import { formatCount } from '@/lib/formatText';
 import type { DuplicateReport } from '@/services/labImport.service';
 import { useTodayDate } from '@/store/hooks';
 
@@ -17,10 +16,9 @@ interface ReviewNoticesProps {
 export function ReviewNotices({ report, duplicate }: ReviewNoticesProps) {
   const navigation = useNavigation();
   const today = useTodayDate();
-  const { rows, date, otherDates, emptyPageIndexes } = report;
+  const { rows, date, emptyPageIndexes } = report;
   if (rows.length === 0) return null;
 
-  const otherDatesText = formatList(otherDates.map((other) => formatShortDate(other, today)));
   return (
     <>
       <Text variant="secondary" className="px-2">
@@ -41,13 +39,9 @@ export function ReviewNotices({ report, duplicate }: ReviewNoticesProps) {
       {date === null && (
         <Notice tone="warning" message="No collection date was found. Choose it below." />
       )}
-      {otherDates.length > 0 && (
-        <Notice
-          tone="warning"
-          message={`Some pages are dated ${otherDatesText}. Remove the results of another draw, and import those separately.`}
-        />
+      {emptyPageIndexes.length > 0 && (
+        <Notice message={`No results were found on ${formatPageNumbers(emptyPageIndexes)}.`} />
       )}
-      {emptyPageIndexes.length > 0 && <Notice message={describeEmptyPages(emptyPageIndexes)} />}
     </>
   );
 }

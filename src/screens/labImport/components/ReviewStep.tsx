@@ -4,7 +4,6 @@ import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useDialogs } from '@/components/overlays/DialogProvider';
-import { useToasts } from '@/components/overlays/ToastProvider';
 import type { LabPage } from '@/domain/labImport/labPage';
 import type { ReportExtraction } from '@/domain/labImport/mergeExtractions';
 import {
@@ -14,6 +13,7 @@ import {
 } from '@/domain/labs/labReportRules';
 import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { describeDuplicateReport } from '@/lib/describeExtraction';
+import type { PickedDocument } from '@/platform/documentPicker';
 import { LabReportForm } from '@/screens/labs/components/LabReportForm';
 import type { LabOriginal } from '@/services/labImport.service';
 import { useTodayDate } from '@/store/hooks';
@@ -55,17 +55,22 @@ function toFormValues({ date, time, labName, rows }: ReportExtraction): LabRepor
   };
 }
 
+function toOriginal(pages: LabPage[], document: PickedDocument | null): LabOriginal {
+  if (document) return { source: 'pdf', document };
+  const images = pages.flatMap((page) => (page.type === 'photo' ? page.image : []));
+  return { source: 'photo', images };
+}
+
 interface ReviewStepProps {
   report: ReportExtraction;
   pages: LabPage[];
-  original: LabOriginal;
+  document: PickedDocument | null;
 }
 
-export function ReviewStep({ report, pages, original }: ReviewStepProps) {
+export function ReviewStep({ report, pages, document }: ReviewStepProps) {
   const navigation = useNavigation();
   const today = useTodayDate();
   const { confirm } = useDialogs();
-  const { showToast } = useToasts();
   const { date, rows } = report;
   const { data: initialDuplicate } = useFindDuplicateReportQuery(date ? { date, rows } : skipToken);
   const [findDuplicateReport] = useLazyFindDuplicateReportQuery();
@@ -81,12 +86,8 @@ export function ReviewStep({ report, pages, original }: ReviewStepProps) {
         message: describeDuplicateReport(duplicate, today),
         confirmLabel: 'Save anyway',
       }));
-    return isConfirmed ? saveImportedReport({ input, original }).unwrap() : null;
-  }
-
-  function openReport(reportId: string) {
-    showToast({ message: 'Lab report saved' });
-    navigation.dispatch(StackActions.replace('LabReport', { reportId }));
+    if (!isConfirmed) return null;
+    return saveImportedReport({ input, original: toOriginal(pages, document) }).unwrap();
   }
 
   return (
@@ -97,7 +98,7 @@ export function ReviewStep({ report, pages, original }: ReviewStepProps) {
       pinned={<PinnedViewer pages={pages} />}
       header={<ReviewNotices report={report} duplicate={initialDuplicate} />}
       onSubmit={saveReport}
-      onSaved={openReport}
+      onSaved={(reportId) => navigation.dispatch(StackActions.replace('LabReport', { reportId }))}
     />
   );
 }

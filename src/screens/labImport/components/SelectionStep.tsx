@@ -60,7 +60,7 @@ interface SelectionStepProps {
 }
 
 export function SelectionStep({ labPages, extraction, config }: SelectionStepProps) {
-  const { pages, selectedPages, remainingCount, original, isPicking, addFrom, togglePage } =
+  const { pages, selectedPages, remainingCount, document, isPicking, addFrom, togglePage } =
     labPages;
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
@@ -75,7 +75,7 @@ export function SelectionStep({ labPages, extraction, config }: SelectionStepPro
       <PageConsentSheet
         destination={destination}
         pageCount={pageCount}
-        onAllow={() => extraction.start(selectedPages, destination)}
+        onAllow={() => extraction.start(destination)}
       />,
     );
   }
@@ -147,7 +147,7 @@ export function SelectionStep({ labPages, extraction, config }: SelectionStepPro
         numColumns={2}
         contentContainerStyle={{ padding: 10 }}
         ListHeaderComponent={header}
-        ListFooterComponent={original.source === 'photo' ? addButtons : null}
+        ListFooterComponent={document ? null : addButtons}
         renderItem={({ item: page, index }) => {
           const isSelected = selectedPages.includes(page);
           return (

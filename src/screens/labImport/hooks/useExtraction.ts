@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import type { Destination } from '@/domain/advisor/providerConfig';
+import { groupPagesByDate, type DatedPageGroup } from '@/domain/labImport/groupPagesByDate';
 import type { LabPage } from '@/domain/labImport/labPage';
 import { mergeExtractions, type ReportExtraction } from '@/domain/labImport/mergeExtractions';
 import type { PageExtraction } from '@/domain/labImport/parseExtraction';
@@ -10,12 +11,21 @@ export type ExtractionState =
   | { status: 'idle' | 'noResults' }
   | { status: 'running'; completedCount: number; hostname: string }
   | { status: 'failed'; error: unknown }
-  | { status: 'done'; report: ReportExtraction };
+  | { status: 'multipleDates'; groups: DatedPageGroup[]; extractions: PageExtraction[] }
+  /** `pages` are those that `report` was read from. */
+  | { status: 'done'; report: ReportExtraction; pages: LabPage[] };
 
 export type Extraction = ReturnType<typeof useExtraction>;
 
-/** Reads the pages in order. After a failure or Cancel, finished pages are not sent again. */
-export function useExtraction() {
+function resolveFinalState(pages: LabPage[], extractions: PageExtraction[]): ExtractionState {
+  const groups = groupPagesByDate(extractions);
+  if (groups.length > 1) return { status: 'multipleDates', groups, extractions };
+  const report = mergeExtractions(extractions);
+  return report.rows.length > 0 ? { status: 'done', report, pages } : { status: 'noResults' };
+}
+
+/** Reads `pages` in order. After a failure or Cancel, finished pages are not sent again. */
+export function useExtraction(pages: LabPage[]) {
   const [extractLabPage] = useExtractLabPageMutation();
   const [state, setState] = useState<ExtractionState>({ status: 'idle' });
   const finishedPagesRef = useRef(new Map<LabPage, PageExtraction>());
@@ -23,7 +33,7 @@ export function useExtraction() {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function start(pages: LabPage[], approvedDestination: Destination) {
+  async function start(approvedDestination: Destination) {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
@@ -40,8 +50,7 @@ export function useExtraction() {
         if (extraction.rows.length > 0) finishedPagesRef.current.set(page, extraction);
         extractions.push(extraction);
       }
-      const report = mergeExtractions(extractions);
-      setState(report.rows.length > 0 ? { status: 'done', report } : { status: 'noResults' });
+      setState(resolveFinalState(pages, extractions));
     } catch (error) {
       if (!signal.aborted) setState({ status: 'failed', error });
     }
@@ -54,7 +63,14 @@ export function useExtraction() {
       controllerRef.current?.abort();
       setState({ status: 'idle' });
     },
+    /** Opens the review table with the results of the pages at `pageIndexes` only. */
+    reviewPages(pageIndexes: number[]) {
+      if (state.status !== 'multipleDates') return;
+      const isChosen = (_item: unknown, index: number) => pageIndexes.includes(index);
+      const report = mergeExtractions(state.extractions.filter(isChosen));
+      setState({ status: 'done', report, pages: pages.filter(isChosen) });
+    },
     /** Opens the review table without any result, for typing beside the pages. */
-    skip: () => setState({ status: 'done', report: mergeExtractions([]) }),
+    skip: () => setState({ status: 'done', report: mergeExtractions([]), pages }),
   };
 }

@@ -4,7 +4,6 @@ import { listPdfPages, type LabPage } from '@/domain/labImport/labPage';
 import type { PageImage } from '@/domain/labImport/pageImage';
 import { MAX_PDF_PAGES } from '@/domain/limits';
 import type { PickedDocument } from '@/platform/documentPicker';
-import type { LabOriginal } from '@/services/labImport.service';
 import {
   usePickPdfMutation,
   usePickPhotosMutation,
@@ -31,12 +30,6 @@ export function useLabPages() {
 
   const selectedPages = pages.filter((page) => !droppedPages.includes(page));
   const remainingCount = MAX_PDF_PAGES - selectedPages.length;
-  const original: LabOriginal = document
-    ? { source: 'pdf', document }
-    : {
-        source: 'photo',
-        images: selectedPages.flatMap((page) => (page.type === 'photo' ? page.image : [])),
-      };
 
   function addPhotos(images: PageImage[]) {
     const photoPages = images.map((image): LabPage => ({ type: 'photo', image }));
@@ -49,8 +42,7 @@ export function useLabPages() {
       setIsCameraOpen(true);
     },
     async library() {
-      // Some Android pickers ignore the limit.
-      addPhotos((await pickPhotos(remainingCount).unwrap()).slice(0, remainingCount));
+      addPhotos(await pickPhotos(remainingCount).unwrap());
     },
     async pdf() {
       const pdf = await pickPdf().unwrap();
@@ -66,7 +58,8 @@ export function useLabPages() {
     pages,
     selectedPages,
     remainingCount,
-    original,
+    /** Null while the pages are photos. */
+    document,
     isCameraOpen,
     isPicking,
     error,
