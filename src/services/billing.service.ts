@@ -15,7 +15,7 @@ async function callStore<Result>({ billing }: ServiceContext, request: () => Pro
   } catch (cause) {
     throw new UserError('The store request failed', {
       code: 'storeUnavailable',
-      userMessage: `Your plan is unchanged: ${billing.storeName} could not be reached, or declined. Check your connection and store account.`,
+      userMessage: `Vialnote could not reach ${billing.storeName}, or it declined. Check your connection and store account.`,
       cause,
     });
   }

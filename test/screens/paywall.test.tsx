@@ -80,6 +80,23 @@ describe('paywall', () => {
     expect(getEntitlement(context)).toMatchObject({ source: 'monthly' });
   });
 
+  it('withdraws Retry when another plan is selected', async () => {
+    const context = await openPaywall();
+    await press(/Lifetime/, 'radio');
+    context.billing.setMode('unreachable');
+    await press('Buy lifetime');
+    await screen.findByRole('button', { name: 'Retry' });
+    await press(/Monthly/, 'radio');
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
+  it('offers no second purchase while one is pending', async () => {
+    await openPaywall(({ billing }) => billing.setMode('pending'));
+    await press('Start free trial');
+    await screen.findByText('Waiting for approval');
+    expect(screen.queryByRole('button', { name: 'Start free trial' })).toBeNull();
+  });
+
   it('closes on Cancel while the plans are loading', async () => {
     await openPaywall(({ billing }) => billing.setMode('slow'));
     await press('Cancel');

@@ -30,13 +30,22 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   // The initial tier, so that the plans do not change while the paywall closes.
   const [tier] = useState(useEntitlement().tier);
   const productsQuery = useListProductsQuery();
-  const { isWaiting, notice, purchase, restore, stopWaiting } = useStoreRequests();
+  const { isWaiting, isPurchasePending, notice, clearNotice, purchase, restore, stopWaiting } =
+    useStoreRequests();
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>();
   useCloseOnUpgrade();
 
   const products = listOfferedProducts(productsQuery.data ?? [], tier);
   const selectedProduct = products.find(({ planId }) => planId === selectedPlanId) ?? products[0];
   const hasNoPlans = !productsQuery.isFetching && products.length === 0;
+  // On Google Play, a second plan would be billed beside the pending one.
+  const canPurchase = !isWaiting && !isPurchasePending;
+
+  function selectPlan(planId: PlanId) {
+    setSelectedPlanId(planId);
+    // The notice's Retry would purchase the previously selected plan.
+    clearNotice();
+  }
 
   return (
     <View className="flex-1 bg-background">
@@ -47,7 +56,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
             label="Restore"
             variant="text"
             size="small"
-            isDisabled={isWaiting}
+            isDisabled={!canPurchase}
             onPress={restore}
           />
         }
@@ -78,8 +87,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
                     product.planId === 'yearly' ? computeYearlySavingPercent(products) : null
                   }
                   isSelected={product === selectedProduct}
-                  isDisabled={isWaiting}
-                  onSelect={() => setSelectedPlanId(product.planId)}
+                  isDisabled={!canPurchase}
+                  onSelect={() => selectPlan(product.planId)}
                 />
               ))}
             </View>
@@ -108,7 +117,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
       <View className="gap-2 px-4 pt-2" style={{ paddingBottom: bottom + 8 }}>
         {notice && <StoreNoticeCard notice={notice} />}
         {isWaiting && <StoreWait onCancel={stopWaiting} />}
-        {selectedProduct && !isWaiting && (
+        {selectedProduct && canPurchase && (
           <>
             <Text
               variant="secondary"

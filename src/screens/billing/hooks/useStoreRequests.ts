@@ -50,6 +50,7 @@ export function useStoreRequests() {
   const [restorePurchases] = useRestorePurchasesMutation();
   const [isWaiting, setIsWaiting] = useState(false);
   const [notice, setNotice] = useState<StoreNotice | null>(null);
+  const [isPurchasePending, setIsPurchasePending] = useState(false);
   const latestRequestIdRef = useRef(0);
 
   async function runRequest(request: () => Promise<NoticeOutcome | null>) {
@@ -72,11 +73,14 @@ export function useStoreRequests() {
 
   return {
     isWaiting,
+    isPurchasePending,
     notice,
+    clearNotice: () => setNotice(null),
 
     purchase: (planId: PlanId) =>
       runRequest(async () => {
         const outcome = await purchasePlan(planId).unwrap();
+        setIsPurchasePending(outcome === 'pending');
         return outcome === 'purchased' ? null : outcome;
       }),
 
