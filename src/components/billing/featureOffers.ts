@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Cloud from 'lucide-react-native/icons/cloud';
-import TestTubes from 'lucide-react-native/icons/test-tubes';
 import Package from 'lucide-react-native/icons/package';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Syringe from 'lucide-react-native/icons/syringe';
+import TestTubes from 'lucide-react-native/icons/test-tubes';
 
 import type { PaidFeature } from '@/domain/entitlement/tierRules';
 
@@ -47,7 +47,7 @@ export const FEATURE_OFFERS: Record<PaidFeature, FeatureOffer> = {
       'Opened and expiry dates for every vial',
     ],
     lockedMessage:
-      'Your vials stay here, and logged doses still come off them. Adding or changing vials needs Pro.',
+      'Your vials stay here, and logged doses still come off them. Low-stock notifications and changes to vials need Pro.',
   },
   labs: {
     icon: TestTubes,

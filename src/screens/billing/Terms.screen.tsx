@@ -16,7 +16,7 @@ const SECTIONS = {
     'Lifetime is a single payment and does not cancel an existing subscription. A purchase belongs to your store account and does not carry over between iPhone and Android. The store handles refunds, and its terms also apply.',
   ],
   'If Pro ends': [
-    'Nothing is deleted, and everything stays readable and can be exported. One compound stays active: the one you dosed last, until you choose another. The others are locked and their reminders stop. Paying again unlocks them.',
+    'Nothing is deleted, and everything stays readable and can be exported. One compound stays active: the one you dosed last, until you choose another. The others are locked and their reminders stop. Stock notifications and sync stop too. Paying again brings it all back.',
   ],
   'AI providers': [
     'The advisor and reading labs from a photo or PDF need an account with an AI provider, or a server of your own. Its terms and charges are between you and that provider. AI can be wrong, so check each reply, suggested change and lab value before you rely on it.',
