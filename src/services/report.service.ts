@@ -1,5 +1,4 @@
 import { selectBiometricsByDate } from '@/db/queries/biometrics.queries';
-import { selectMarkerAliases } from '@/db/queries/labs.queries';
 import { selectEarliestDate } from '@/db/queries/report.queries';
 import { selectVersionsByCompound } from '@/db/queries/schedule.queries';
 import { selectLogsForRange } from '@/db/queries/scheduledDose.queries';
@@ -8,8 +7,6 @@ import { MEASUREMENT_TYPES } from '@/domain/biometrics/biometric';
 import { compareText } from '@/domain/compareText';
 import { computeAdherence } from '@/domain/dose/computeAdherence';
 import { groupBy } from '@/domain/groupBy';
-import { buildMarkerTrends, compareResults } from '@/domain/labs/buildMarkerTrends';
-import { createMarkerResolver } from '@/domain/labs/markerNames';
 import type {
   CompoundReport,
   MarkerReport,
@@ -26,6 +23,7 @@ import { getBiometricChart } from './biometricChart.service';
 import { listCompounds } from './compound.service';
 import type { ServiceContext } from './context';
 import { getDoseChanges } from './doseChanges.service';
+import { listMarkerHistories } from './labMarkers.service';
 import { getPreferences } from './preferences.service';
 import { listScheduledDoses } from './scheduledDose.service';
 import { yieldToEventLoop } from './yieldToEventLoop';
@@ -61,15 +59,15 @@ function listCompoundReports(context: ServiceContext, range: DateRange): Compoun
   });
 }
 
-function listMarkerReports({ db }: ServiceContext, range: DateRange): MarkerReport[] {
-  const resolveMarker = createMarkerResolver(selectMarkerAliases(db));
-  const results = selectSpreadsheetLabMarkers(db, { start: range.startDate, end: range.endDate })
-    .map(({ report, ...marker }) => ({ ...report, ...marker }))
-    .sort(compareResults);
-  return [...groupBy(results, ({ name }) => resolveMarker(name).key).values()].map((group) => {
-    const { displayName } = resolveMarker(group[0]?.name ?? '');
-    return { displayName, results: group, trends: buildMarkerTrends(group, displayName) };
+function listMarkerReports(context: ServiceContext, range: DateRange): MarkerReport[] {
+  const rows = selectSpreadsheetLabMarkers(context.db, {
+    start: range.startDate,
+    end: range.endDate,
   });
+  return listMarkerHistories(
+    context,
+    rows.map(({ report, ...marker }) => ({ ...report, ...marker })),
+  );
 }
 
 function loadReportData(context: ServiceContext, range: DateRange): ReportData {

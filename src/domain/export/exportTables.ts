@@ -40,7 +40,7 @@ const WEEKDAY_ABBREVIATIONS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 const toFlagCell = (isSet: boolean) => (isSet ? 'yes' : null);
 
 /** `2027-01-04T20:00:00+01:00`, with milliseconds only when there are any. */
-export function formatInstantWithOffset(instant: IsoInstant, utcOffsetMinutes: number): string {
+function formatInstantWithOffset(instant: IsoInstant, utcOffsetMinutes: number): string {
   const wallClock = new Date(Date.parse(instant) + utcOffsetMinutes * MINUTE_MS).toISOString();
   const offset = new Date(Math.abs(utcOffsetMinutes) * MINUTE_MS).toISOString().slice(11, 16);
   return `${wallClock.replace(/(\.000)?Z$/, '')}${utcOffsetMinutes < 0 ? '-' : '+'}${offset}`;

@@ -17,7 +17,7 @@ export function markup(strings: TemplateStringsArray, ...contents: MarkupContent
   return { source: strings.map((text, index) => text + toSource(contents[index])).join('') };
 }
 
-export interface TableColumn {
+interface TableColumn {
   title: string;
   widthPercent: number;
   isNumeric?: boolean;

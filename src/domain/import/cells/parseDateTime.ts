@@ -13,7 +13,7 @@ export interface ParsedTime {
   zoneText: string;
 }
 
-export interface ParsedDateTime {
+interface ParsedDateTime {
   date: LocalDate;
   time: ParsedTime | null;
 }

@@ -1,7 +1,7 @@
 import type { ImportRecord } from '../importRecord';
 import type { PlannedEntry, StoredRecordFilter } from './importPlan';
 
-export interface Candidate<Row> {
+interface Candidate<Row> {
   record: ImportRecord;
   row: Row;
 }

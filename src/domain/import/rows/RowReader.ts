@@ -28,9 +28,9 @@ export function rejectRow(reason: string): never {
 const MAX_QUOTED_LENGTH = 40;
 const NOON: ParsedTime = { timeOfDayMs: 12 * HOUR_MS, zoneText: '' };
 
-export const matchBoolean = createKeywordMatcher({ true: 'yes, y, 1, x', false: 'no, n, 0' });
+const matchBoolean = createKeywordMatcher({ true: 'yes, y, 1, x', false: 'no, n, 0' });
 
-export function quoteCell(text: string): string {
+function quoteCell(text: string): string {
   return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
 }
 

@@ -10,7 +10,7 @@ import { useAppDispatch } from '@/store/hooks';
 import { chooseSpreadsheet, loadImportPlan, runImport } from '@/store/import.thunks';
 
 /** How the user wants the file to be read. */
-export type ImportOptions = Required<Omit<ImportRequest, 'spreadsheet'>>;
+type ImportOptions = Required<Omit<ImportRequest, 'spreadsheet'>>;
 
 type ImportStep =
   | { name: 'start'; fileErrorMessage?: string }
