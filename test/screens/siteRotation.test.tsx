@@ -24,7 +24,7 @@ it('adds a site on the back of the map to the rotation', async () => {
 it("adds the user's own site, and restores it with Undo after removal", async () => {
   const { listRotationNames } = await renderRotation();
   await press(/Add a site/);
-  await typeText('Site name', 'Left calf');
+  await typeText('Name', 'Left calf');
   await press('Add site');
   await press('Remove Left calf');
   expect(listRotationNames()).not.toContain('Left calf');

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { ChoiceRow } from '@/components/list/ChoiceRow';
 import { ListRow } from '@/components/list/ListRow';
 import { ListSection } from '@/components/list/ListSection';
+import { NameSheet } from '@/components/overlays/NameSheet';
 import { useOpenSheet } from '@/components/overlays/SheetHost';
 import { useToasts } from '@/components/overlays/ToastProvider';
 import { QueryContent } from '@/components/QueryContent';
@@ -22,7 +23,6 @@ import { useDeleteSiteMutation, useGetSitesQuery, useSaveSiteMutation } from '@/
 import type { BodyView } from './components/BodyFigure';
 import { BodyMap } from './components/BodyMap';
 import { getSitePosition } from './components/sitePositions';
-import { SiteEditorSheet } from './SiteEditor.sheet';
 
 function RotationEditor({ rotation }: { rotation: SiteRotation }) {
   const now = useAdapters().clock.getNow();
@@ -37,6 +37,16 @@ function RotationEditor({ rotation }: { rotation: SiteRotation }) {
   const saveSetting = (name: string, isInRotation: boolean) =>
     saveSite({ name, isInRotation }).unwrap().catch(showError);
   const toggleSite = ({ name, isInRotation }: Site) => saveSetting(name, !isInRotation);
+
+  const addSite = () =>
+    openSheet(
+      <NameSheet
+        title="Add your own site"
+        submitLabel="Add site"
+        placeholder="Such as Left outer thigh"
+        onSubmit={(name) => saveSite({ name, isInRotation: true })}
+      />,
+    );
 
   async function removeSite({ name, isInRotation }: Site) {
     const { error } = await deleteSite(name);
@@ -98,7 +108,7 @@ function RotationEditor({ rotation }: { rotation: SiteRotation }) {
               />
             </View>
           ))}
-        <ListRow icon={Plus} title="Add a site" onPress={() => openSheet(<SiteEditorSheet />)} />
+        <ListRow icon={Plus} title="Add a site" onPress={addSite} />
       </ListSection>
     </>
   );
