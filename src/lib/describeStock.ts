@@ -8,13 +8,29 @@ import type { Formatter } from './createFormatter';
 import { formatMediumDate, formatShortDate } from './formatDate';
 import { joinDetails } from './formatText';
 
-export const VIAL_STATE_LABELS: Record<VialState, string> = {
+const VIAL_STATE_LABELS: Record<VialState, string> = {
   active: 'In use',
   standby: 'Opened',
   unopened: 'Unopened',
   empty: 'Empty',
   discarded: 'Discarded',
 };
+
+/** A vial that became active by itself is not in use until its first dose, or at all once expired. */
+export function describeVialState(vial: Vial, today: LocalDate): string {
+  if (vial.state !== 'active' || vial.firstUsedDate !== null) return VIAL_STATE_LABELS[vial.state];
+  return isExpired(vial, today) ? VIAL_STATE_LABELS.unopened : 'Up next';
+}
+
+/** When doses draw from a vial that holds stock and is not in use. */
+export function describeVialTurn(vial: Vial, today: LocalDate): string | null {
+  if (!isInStock(vial) || (vial.state === 'active' && vial.firstUsedDate !== null)) return null;
+  if (isExpired(vial, today)) return 'No dose comes from an expired vial unless you choose it.';
+  if (vial.state === 'active') return 'Your next dose opens this vial.';
+  return vial.state === 'standby'
+    ? 'Set aside while another vial is in use. What is left counts as stock, and is used before any unopened vial.'
+    : 'It opens by itself when a dose needs it, earliest expiry first.';
+}
 
 /** "Expires 15 Feb", "Expired 2 Jan" */
 export function describeExpiry(vial: Vial, today: LocalDate): string | null {
@@ -54,6 +70,8 @@ export function describeStockNotice(notice: StockNotice, unit: DoseUnit, formatt
       return `Your stock was ${formatter.formatAmount(notice.shortfallMicros, unit)} short. Check Inventory.`;
     case 'beforeOpening':
       return 'This was before your vial was opened, so stock is unchanged.';
+    case 'beforeCorrection':
+      return 'This was before you corrected the vial, so it does not come off what is left.';
     case 'vialExpired':
       return 'It came from a vial that is past its expiry date.';
     case 'vialFinished':

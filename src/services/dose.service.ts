@@ -26,6 +26,8 @@ import { NO_DEDUCTIONS, planDoseDeductions, refreshStock } from './stock.service
 export type DoseSlot = Pick<ExpectedDose, 'date' | 'slot'>;
 
 export interface DoseChanges extends Partial<DoseFields> {
+  /** The expected dose that the log fills. */
+  expectedDose?: DoseSlot;
   isExtra?: boolean;
   /** A vial that the user picked, or null to draw from none. When omitted, the stock rules decide. */
   vialId?: string | null;
@@ -34,7 +36,6 @@ export interface DoseChanges extends Partial<DoseFields> {
 /** Defaults: taken, now, and the expected dose's amount or else the compound's default. */
 export interface LogDoseInput extends DoseChanges {
   compoundId: string;
-  expectedDose?: DoseSlot;
   /** The new log's id. Repeating a call with the same id logs once. */
   id?: string;
 }
@@ -63,6 +64,14 @@ export function getScheduledDose(
   });
 }
 
+function getSlotFields(dose: ScheduledDose | undefined) {
+  return {
+    scheduleVersionId: dose?.scheduleVersionId ?? null,
+    scheduledDate: dose?.date ?? null,
+    slot: dose?.slot ?? null,
+  };
+}
+
 function parseDoseFields(input: DoseChanges): DoseFields {
   const fields = parseInput(doseFieldsSchema, input);
   return { ...fields, site: fields.status === 'taken' ? fields.site : null };
@@ -88,10 +97,9 @@ function planLogDeductions(
 ): DeductionPlan {
   if (log.status === 'skipped' || log.isImported || vialId === null) return NO_DEDUCTIONS;
   if (previousLog?.status === 'taken' && vialId === undefined) {
-    const { amountMicros, takenAt, localDate, deductions } = previousLog;
+    const { amountMicros, takenAt, deductions } = previousLog;
     const isUnchanged = amountMicros === log.amountMicros && takenAt === log.takenAt;
     if (isUnchanged) return { deductions, stockNotice: null };
-    if (deductions.length === 0 && localDate === log.localDate) return NO_DEDUCTIONS;
   }
   return planDoseDeductions(context, log.compoundId, { dose: log, previousLog, vialId });
 }
@@ -123,9 +131,7 @@ export function logDose(context: ServiceContext, input: LogDoseInput): LogDoseRe
     const draft: DoseLog = {
       id: input.id ?? context.createId(),
       compoundId: compound.id,
-      scheduleVersionId: dose?.scheduleVersionId ?? null,
-      scheduledDate: dose?.date ?? null,
-      slot: dose?.slot ?? null,
+      ...getSlotFields(dose),
       isExtra: !dose && (input.isExtra ?? false),
       ...fields,
       ...resolveTime(context, fields.takenAt),
@@ -143,7 +149,7 @@ export function logDose(context: ServiceContext, input: LogDoseInput): LogDoseRe
 /** Fields that are omitted or undefined keep their values. */
 export function updateDoseLog(
   context: ServiceContext,
-  { id, vialId, ...changes }: DoseChanges & { id: string },
+  { id, vialId, expectedDose, ...changes }: DoseChanges & { id: string },
 ): SavedDose {
   return runInTransaction(context.db, () => {
     const previousLog = selectDoseLog(context.db, id);
@@ -152,6 +158,8 @@ export function updateDoseLog(
     const draft: DoseLog = {
       ...previousLog,
       ...fields,
+      ...(expectedDose &&
+        getSlotFields(getScheduledDose(context, previousLog.compoundId, expectedDose))),
       // An unchanged time keeps the date and offset of the zone in which the dose was taken.
       ...(fields.takenAt !== previousLog.takenAt && resolveTime(context, fields.takenAt)),
       isExtra: changes.isExtra ?? previousLog.isExtra,
@@ -180,14 +188,11 @@ export function restoreDoseLog(context: ServiceContext, deletedLog: DoseLog): Sa
     const existingLog = findDoseLog(context.db, deletedLog.id);
     if (existingLog) return { log: existingLog, stockNotice: null };
 
-    const amountMicros = deletedLog.deductions.reduce((sum, d) => sum + d.amountMicros, 0);
+    const request = { dose: deletedLog, previousLog: deletedLog };
     const { deductions, stockNotice } =
-      amountMicros === 0
+      deletedLog.deductions.length === 0
         ? NO_DEDUCTIONS
-        : planDoseDeductions(context, deletedLog.compoundId, {
-            dose: { ...deletedLog, amountMicros },
-            previousLog: deletedLog,
-          });
+        : planDoseDeductions(context, deletedLog.compoundId, request);
     const log = { ...deletedLog, deductions };
     insertLog(context, log);
     return { log, stockNotice };

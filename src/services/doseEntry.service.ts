@@ -9,7 +9,7 @@ import { MAX_CARRY_OVER_DAYS } from '@/domain/dose/resolveDoses';
 import type { ScheduledDose } from '@/domain/dose/scheduledDose';
 import { isLocked } from '@/domain/entitlement/lockPeriod';
 import type { Vial } from '@/domain/stock/vial';
-import { sortByDrawOrder } from '@/domain/stock/vialOrder';
+import { getFirstDrawDate, listDrawQueue, sortByDrawOrder } from '@/domain/stock/vialOrder';
 import { addDays, toLocalDate, type LocalDate } from '@/domain/time/localDate';
 import type { IsoInstant } from '@/domain/time/wallClock';
 
@@ -31,6 +31,8 @@ export interface DoseOption {
   amountMicros: number;
   /** The vials in stock, and those that the edited log draws from. */
   vials: Vial[];
+  /** A dose dated earlier draws nothing unless the user picks a vial. */
+  firstDrawDate: LocalDate;
 }
 
 export interface DoseEntry {
@@ -41,13 +43,17 @@ export interface DoseEntry {
   log: DoseLog | null;
 }
 
-function listVialOptions({ db }: ServiceContext, compoundId: string, log: DoseLog | null): Vial[] {
-  if (log?.isImported) return [];
-  const inStockVials = sortByDrawOrder(selectCompoundVials(db, compoundId).inStockVials);
-  const drawnVialIds = (log?.deductions ?? [])
+function getVialOptions({ db, clock }: ServiceContext, compoundId: string, log: DoseLog | null) {
+  const today = toLocalDate(clock.getNow());
+  const stock = selectCompoundVials(db, compoundId);
+  const closedVialIds = (log?.deductions ?? [])
     .map(({ vialId }) => vialId)
-    .filter((vialId) => !inStockVials.some(({ id }) => id === vialId));
-  return [...inStockVials, ...selectVials(db, drawnVialIds)];
+    .filter((vialId) => !stock.inStockVials.some(({ id }) => id === vialId));
+  const vials = [...sortByDrawOrder(stock.inStockVials), ...selectVials(db, closedVialIds)];
+  return {
+    vials: log?.isImported ? [] : vials,
+    firstDrawDate: getFirstDrawDate(stock, listDrawQueue(stock, today)[0], today),
+  };
 }
 
 /** A requested compound is listed even when archived, so that its history can be completed. */
@@ -72,7 +78,7 @@ function listManualOptions(
       return {
         compound,
         amountMicros: version?.doseMicros ?? compound.defaultDoseMicros,
-        vials: listVialOptions(context, compound.id, null),
+        ...getVialOptions(context, compound.id, null),
       };
     });
 }
@@ -89,8 +95,8 @@ export function getDoseEntry(context: ServiceContext, target: DoseTarget): DoseE
     log: DoseLog | null,
   ) => {
     const compound = selectCompound(context.db, compoundId);
-    const vials = listVialOptions(context, compoundId, log);
-    return { options: [{ compound, amountMicros, vials }], dose, log };
+    const option = { compound, amountMicros, ...getVialOptions(context, compoundId, log) };
+    return { options: [option], dose, log };
   };
   if (target.type === 'log') {
     const log = selectDoseLog(context.db, target.logId);

@@ -7,6 +7,7 @@ import {
   selectVial,
 } from '@/db/queries/vial.queries';
 import type { Compound } from '@/domain/compound/compound';
+import { MAX_CARRY_OVER_DAYS } from '@/domain/dose/resolveDoses';
 import { isOpenDose } from '@/domain/dose/scheduledDose';
 import { isLocked } from '@/domain/entitlement/lockPeriod';
 import { findNextDose } from '@/domain/schedule/expandSchedule';
@@ -22,7 +23,10 @@ import { listScheduledDoses } from './scheduledDose.service';
 
 const FORECAST_WINDOW_DAYS = 90;
 
-/** Reads the schedule one window at a time, so that the forecast's cost follows the stock. */
+/**
+ * The open doses, with those overdue from an earlier day dated `today`. Reads the schedule one
+ * window at a time, so that the forecast's cost follows the stock.
+ */
 function* generateUpcomingDoses(
   context: ServiceContext,
   compoundId: string,
@@ -30,15 +34,19 @@ function* generateUpcomingDoses(
 ): Generator<UpcomingDose> {
   // A locked compound has no open doses, so the search below would never end.
   if (isLocked(listLockPeriods(context), compoundId)) return;
-  const versions =
-    selectVersionsByCompound(context.db, { startDate: today, compoundId }).get(compoundId) ?? [];
+  const filter = { startDate: addDays(today, -MAX_CARRY_OVER_DAYS), compoundId };
+  const versions = selectVersionsByCompound(context.db, filter).get(compoundId) ?? [];
   const ratesByVersion = new Map(versions.map((version) => [version.id, getDosesPerDay(version)]));
 
-  let startDate = findNextDose(versions, today)?.date;
+  let startDate = findNextDose(versions, filter.startDate)?.date;
   while (startDate !== undefined) {
     const range = { startDate, endDate: addDays(startDate, FORECAST_WINDOW_DAYS - 1) };
     for (const dose of listScheduledDoses(context, { range, compoundId }).filter(isOpenDose)) {
-      yield { ...dose, dosesPerDay: ratesByVersion.get(dose.scheduleVersionId) ?? 1 };
+      yield {
+        date: dose.date < today ? today : dose.date,
+        doseMicros: dose.doseMicros,
+        dosesPerDay: ratesByVersion.get(dose.scheduleVersionId) ?? 1,
+      };
     }
     startDate = findNextDose(versions, addDays(range.endDate, 1))?.date;
   }

@@ -32,16 +32,20 @@ const getDailyInstant = (date: LocalDate) => toInstant(date, DAILY_ALERT_TIME).t
 /** An alert that has fired today is kept, so that stock that dips twice in a day notifies once. */
 function updateFirstAlerts(context: ServiceContext, alertedSummaries: StockSummary[]) {
   const now = context.clock.getNow();
+  const today = toLocalDate(now);
   const promptInstant = new Date(now.getTime() + FIRST_ALERT_DELAY_MS).toISOString();
+  const dailyInstant = getDailyInstant(today);
   const previousAlerts = storedFirstAlerts.read(context);
   const firstAlerts = Object.fromEntries(
     Object.entries(previousAlerts).filter(
-      ([, instant]) => instant <= now.toISOString() && getAlertDate(instant) === toLocalDate(now),
+      ([, instant]) => instant <= now.toISOString() && getAlertDate(instant) === today,
     ),
   );
-  for (const { compound, comingLowDate } of alertedSummaries) {
-    const previousInstant = previousAlerts[compound.id] ?? promptInstant;
-    const lowInstant = previousInstant < promptInstant ? previousInstant : promptInstant;
+  for (const { compound, comingLowDate, hasMovedToday } of alertedSummaries) {
+    // Stock also turns low at midnight, which a background refresh finds while the user sleeps.
+    const newInstant = hasMovedToday || promptInstant > dailyInstant ? promptInstant : dailyInstant;
+    const previousInstant = previousAlerts[compound.id] ?? newInstant;
+    const lowInstant = previousInstant < newInstant ? previousInstant : newInstant;
     firstAlerts[compound.id] = comingLowDate ? getDailyInstant(comingLowDate) : lowInstant;
   }
   storedFirstAlerts.write(context, firstAlerts);

@@ -119,6 +119,16 @@ describe('an expected dose', () => {
     expect(listLogs().map(({ isExtra }) => isExtra)).toEqual([false, true]);
   });
 
+  it('adds no skip when the slot was logged while the sheet was open', async () => {
+    const { context, listLogs } = await renderToday();
+    await openRow();
+    logMonday(context);
+    await press('Skipped', 'radio');
+    await press('Skip dose');
+    expect(screen.getByText('This dose was already taken')).toBeTruthy();
+    expect(listLogs()).toHaveLength(1);
+  });
+
   it('logs once on a double tap', async () => {
     const { listLogs } = await renderToday();
     await openRow();
@@ -223,6 +233,20 @@ describe('a logged dose', () => {
     await typeText('Amount', '.5');
     await press('Save changes');
     expect(listLogs()).toMatchObject([{ amountMicros: 500_000, takenAt }]);
+  });
+
+  it.each([
+    ['Yesterday · Morning dose', '2027-01-04'],
+    ['Today · Morning dose', '2027-01-05'],
+  ])('moved to an unlogged day follows the answer %s', async (answer, expectedDate) => {
+    const { listLogs } = await renderToday({ now: '2027-01-05T08:10:00' });
+    await press('Log Semaglutide');
+    await openRow();
+    await press(/^Date/);
+    await pickValue('2027-01-04');
+    await press('Save changes');
+    await press(answer);
+    expect(listLogs()).toMatchObject([{ localDate: '2027-01-04', scheduledDate: expectedDate }]);
   });
 
   it('is deleted, and comes back with Undo', async () => {

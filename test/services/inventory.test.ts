@@ -9,12 +9,12 @@ import {
   updateVial,
 } from '@/services/vial.service';
 
+import { OPENED } from '../support/createStockFixture';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { seedCompound, seedVersion, type VersionOverrides } from '../support/scheduleBuilders';
 import { grantPaidTier, lapsePaidTier } from '../support/setTier';
 import { getBalance, seedVial } from '../support/stockBuilders';
 
-const OPENED = { openedDate: '2027-01-04' };
 const MONDAYS: VersionOverrides = { type: 'weekdays', weekdays: [1], doseMicros: 2_500_000 };
 
 let context: TestContext;
@@ -72,6 +72,16 @@ describe('forecast', () => {
     seedVial(context, compoundId, 7.5, OPENED);
     logDose(context, { compoundId, expectedDose: { date: '2027-01-11', slot: 'morning' } });
     expect(getSummary()?.forecast).toMatchObject({ doseCount: 2, lastDoseDate: '2027-01-25' });
+  });
+
+  it('counts an overdue dose from an earlier day, as due today', () => {
+    seedVersion(context, compoundId, MONDAYS);
+    seedVial(context, compoundId, 2.5, OPENED);
+    context.clock.setNow('2027-01-13T09:00:00');
+    expect(getSummary()?.forecast).toMatchObject({
+      lastDoseDate: '2027-01-13',
+      shortfallDate: '2027-01-18',
+    });
   });
 
   it.each([

@@ -82,6 +82,14 @@ it('schedules the alert ahead when a distant dose is only half covered', () => {
   expect(listLocalTimes()[0]).toBe('2027-03-23 10:00');
 });
 
+it('waits for the morning when stock turns low overnight', () => {
+  seedVersion(context, compoundId, { type: 'weekdays', weekdays: [3] });
+  seedVial(context, compoundId, 1.5);
+  listStockNotifications(context);
+  context.clock.setNow('2027-01-06T03:00:00');
+  expect(listLocalTimes()[0]).toBe('2027-01-06 10:00');
+});
+
 it('warns a week before a vial expires and on the day', () => {
   seedVersion(context, compoundId);
   seedVial(context, compoundId, 60, { expiryDate: '2027-01-20' });

@@ -2,13 +2,13 @@ import type { DoseLog, VialDeduction } from '../dose/doseLog';
 import { MINUTE_MS } from '../time/durations';
 import { toLocalDate, type LocalDate } from '../time/localDate';
 import type { IsoInstant } from '../time/wallClock';
-import { isExpired, type Vial } from './vial';
-import { getAvailableMicros, type VialLedger } from './vialLedger';
-import { listDrawQueue, type CompoundVials } from './vialOrder';
+import { isExpired } from './vial';
+import { getAvailableMicros, isCorrectedAfter, type VialLedger } from './vialLedger';
+import { getAddedDate, getFirstDrawDate, listDrawQueue, type CompoundVials } from './vialOrder';
 
 export type StockNotice =
   | { type: 'shortfall'; shortfallMicros: number }
-  | { type: 'beforeOpening' | 'vialExpired' | 'vialFinished' | 'vialOpened' };
+  | { type: 'beforeOpening' | 'beforeCorrection' | 'vialExpired' | 'vialFinished' | 'vialOpened' };
 
 export interface DeductionPlan {
   deductions: VialDeduction[];
@@ -25,7 +25,7 @@ export interface DeductionRequest {
 }
 
 /** `ledgers` covers the vials in stock and those of the request, without the log's own deductions. */
-export type LedgerStock = CompoundVials & { ledgers: ReadonlyMap<string, VialLedger> };
+type LedgerStock = CompoundVials & { ledgers: ReadonlyMap<string, VialLedger> };
 
 interface Source {
   vialId: string;
@@ -48,17 +48,6 @@ function getDrawnAt(stock: CompoundVials, { dose, previousLog, now }: DeductionR
   return isCurrent ? getInstantAfterMovements(stock, dose.takenAt) : dose.takenAt;
 }
 
-function getAddedDate(vial: Vial): LocalDate {
-  return toLocalDate(new Date(vial.createdAt));
-}
-
-/** An unopened vial can open once it has been added and its predecessor is closed. */
-function canBeOpenOn(vial: Vial, date: LocalDate, { lastClosedVial }: CompoundVials): boolean {
-  if (vial.firstUsedDate !== null) return vial.firstUsedDate <= date;
-  const closedDate = lastClosedVial?.lastUsedAt ? lastClosedVial.lastMovedDate : null;
-  return getAddedDate(vial) <= date && (closedDate ?? date) <= date;
-}
-
 /** An edited log keeps its vials, unless it moves to a date before they were opened. */
 function listPreviousSources(
   stock: LedgerStock,
@@ -79,42 +68,59 @@ function listPreviousSources(
   }));
 }
 
-function getDrawNotice(stock: LedgerStock, deductions: VialDeduction[], date: LocalDate) {
-  const draws = deductions.flatMap(({ vialId, amountMicros }) => {
-    const vial = stock.ledgers.get(vialId)?.vial;
-    return vial ? [{ vial, amountMicros }] : [];
+/**
+ * An edit does not draw the part of a dose that came from no vial or found no stock. The exception
+ * is a log that drew nothing because it was dated before `firstDrawDate`.
+ */
+function getRequestedMicros(request: DeductionRequest, firstDrawDate: LocalDate): number {
+  const { dose, previousLog, vialId } = request;
+  if (vialId || previousLog?.status !== 'taken') return dose.amountMicros;
+  const drawnMicros = previousLog.deductions.reduce((sum, d) => sum + d.amountMicros, 0);
+  const wasBeforeOpening = drawnMicros === 0 && previousLog.localDate < firstDrawDate;
+  const isCapped = drawnMicros < previousLog.amountMicros && !wasBeforeOpening;
+  return isCapped ? Math.min(dose.amountMicros, drawnMicros) : dose.amountMicros;
+}
+
+function getDrawNotice(stock: LedgerStock, deductions: VialDeduction[], request: DeductionRequest) {
+  const draws = deductions.flatMap((deduction) => {
+    const ledger = stock.ledgers.get(deduction.vialId);
+    return ledger ? [{ ...deduction, ledger, vial: ledger.vial }] : [];
   });
-  if (draws.some(({ vial }) => isExpired(vial, date))) return 'vialExpired';
+  if (draws.some((draw) => isCorrectedAfter(draw.ledger, draw.drawnAt))) return 'beforeCorrection';
+  if (request.previousLog?.deductions.length) return null;
+  if (draws.some(({ vial }) => isExpired(vial, request.dose.localDate))) return 'vialExpired';
   if (draws.some(({ vial }) => vial.firstUsedDate === null)) return 'vialOpened';
   if (draws.some((draw) => draw.amountMicros === draw.vial.remainingMicros)) return 'vialFinished';
   return null;
 }
 
-/** Decides which vials a taken dose draws from. No vial is ever overdrawn. */
+/** Decides which vials a taken dose draws from. No vial's remaining amount is ever overdrawn. */
 export function planDeductions(stock: LedgerStock, request: DeductionRequest): DeductionPlan {
-  const { dose, vialId, previousLog, now } = request;
+  const { dose, vialId, now } = request;
+  const today = toLocalDate(now);
   const drawnAt = getDrawnAt(stock, request);
-  const queue = listDrawQueue(stock, toLocalDate(now));
-  const predatesStock = queue[0]
-    ? !canBeOpenOn(queue[0], dose.localDate, stock)
-    : dose.localDate < (stock.lastClosedVial?.lastMovedDate ?? '');
+  const queue = listDrawQueue(stock, today);
+  const firstDrawDate = getFirstDrawDate(stock, queue[0], today);
+  const isBeforeOpening = dose.localDate < firstDrawDate;
   const ownSources = vialId
     ? [{ vialId, maxMicros: Infinity }]
     : listPreviousSources(stock, request);
-  if (predatesStock && ownSources.length === 0) {
+  if (isBeforeOpening && ownSources.length === 0) {
     return { deductions: [], stockNotice: { type: 'beforeOpening' } };
   }
   const queueSources = queue
-    .filter((vial) => !predatesStock && canBeOpenOn(vial, dose.localDate, stock))
+    .filter((vial) => !isBeforeOpening && getFirstDrawDate(stock, vial, today) <= dose.localDate)
     .map((vial) => ({ vialId: vial.id, maxMicros: Infinity }));
 
   const drawnMicrosByVial = new Map<string, number>();
-  let shortfallMicros = dose.amountMicros;
+  let shortfallMicros = getRequestedMicros(request, firstDrawDate);
   for (const source of [...ownSources, ...queueSources]) {
     const ledger = stock.ledgers.get(source.vialId);
     if (!ledger) continue;
     const drawnMicros = drawnMicrosByVial.get(source.vialId) ?? 0;
-    const availableMicros = getAvailableMicros(ledger, drawnAt) - drawnMicros;
+    const availableMicros = isCorrectedAfter(ledger, drawnAt)
+      ? Infinity
+      : getAvailableMicros(ledger, drawnAt) - drawnMicros;
     const amountMicros = Math.min(shortfallMicros, source.maxMicros, availableMicros);
     if (amountMicros > 0) drawnMicrosByVial.set(source.vialId, drawnMicros + amountMicros);
     shortfallMicros -= amountMicros;
@@ -125,10 +131,9 @@ export function planDeductions(stock: LedgerStock, request: DeductionRequest): D
     amountMicros,
     drawnAt,
   }));
-  if (shortfallMicros > 0)
+  if (shortfallMicros > 0) {
     return { deductions, stockNotice: { type: 'shortfall', shortfallMicros } };
-  const type = previousLog?.deductions.length
-    ? null
-    : getDrawNotice(stock, deductions, dose.localDate);
+  }
+  const type = getDrawNotice(stock, deductions, request);
   return { deductions, stockNotice: type && { type } };
 }

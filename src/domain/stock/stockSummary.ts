@@ -7,7 +7,7 @@ import { listDrawQueue, sortByDrawOrder, type CompoundVials } from './vialOrder'
 
 const EXPIRY_BADGE_DAYS = 30;
 
-export type DatedVial = Vial & { expiryDate: LocalDate };
+type DatedVial = Vial & { expiryDate: LocalDate };
 
 export interface StockSummary {
   compound: Compound;
@@ -22,6 +22,8 @@ export interface StockSummary {
   lowThresholdMicros: number;
   forecast: StockForecast;
   isLow: boolean;
+  /** Whether a dose or a vial event is dated today. */
+  hasMovedToday: boolean;
   /** When stock that cannot cover the next dose will turn low, without any further log. */
   comingLowDate: LocalDate | null;
   /** The vials that are forecast to hold stock past their expiry date, earliest first. */
@@ -71,6 +73,7 @@ export function summarizeStock(options: SummaryOptions): StockSummary | null {
     lowThresholdMicros: newestVial.lowThresholdMicros,
     forecast,
     isLow,
+    hasMovedToday: [...inStockVials, stock.lastClosedVial].some((v) => v?.lastMovedDate === today),
     comingLowDate: !isLow && isNextDoseShort ? addDays(forecast.shortfallDate, -leadDays) : null,
     expiringVials,
     expiryWarningVial:

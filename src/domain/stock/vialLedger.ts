@@ -69,6 +69,12 @@ export function getAvailableMicros(ledger: VialLedger, drawnAt: IsoInstant): num
   return availableMicros;
 }
 
+/** Whether a correction after `drawnAt` found stock left, and so accounts for any dose at that time. */
+export function isCorrectedAfter(ledger: VialLedger, drawnAt: IsoInstant): boolean {
+  const nextFix = listMovements(ledger).find((m) => fixesBalance(m) && m.occurredAt > drawnAt);
+  return nextFix !== undefined && nextFix.balanceMicros > 0;
+}
+
 /** The state is never `active`, which depends on the other vials; see `findActiveVial`. */
 export function computeBalance(ledger: VialLedger<VialRecord>): VialBalance {
   const movements = listMovements(ledger);

@@ -1,5 +1,5 @@
 import { compareText } from '../compareText';
-import type { LocalDate } from '../time/localDate';
+import { toLocalDate, type LocalDate } from '../time/localDate';
 import { isExpired, type Vial } from './vial';
 
 /** One compound's stock. Its size does not grow with the number of past vials. */
@@ -24,8 +24,8 @@ function sortByPriority(vials: readonly Vial[]): Vial[] {
 }
 
 /**
- * The most recently used vial or, once that is closed, the next one that existed and was unexpired
- * at that time. Reads neither the clock nor the stored states, so all devices agree after a sync.
+ * The most recently used vial or, once that is closed, the next unexpired one that is opened or
+ * existed at that time. Reads neither the clock nor the stored states, so all devices agree.
  */
 export function findActiveVial({ inStockVials, lastClosedVial }: CompoundVials): Vial | undefined {
   const sortedVials = sortByPriority(inStockVials);
@@ -36,7 +36,9 @@ export function findActiveVial({ inStockVials, lastClosedVial }: CompoundVials):
   if (!lastClosedVial?.lastUsedAt) return undefined;
   const { lastMovedAt, lastMovedDate } = lastClosedVial;
   return sortedVials.find(
-    (vial) => vial.createdAt <= (lastMovedAt ?? '') && !isExpired(vial, lastMovedDate ?? ''),
+    (vial) =>
+      (vial.firstUsedDate !== null || vial.createdAt <= (lastMovedAt ?? '')) &&
+      !isExpired(vial, lastMovedDate ?? ''),
   );
 }
 
@@ -56,4 +58,24 @@ export function listDrawQueue(stock: CompoundVials, date: LocalDate): Vial[] {
   return sortByDrawOrder(stock.inStockVials).filter(
     (vial) => isInUse(vial) || !isExpired(vial, date),
   );
+}
+
+export function getAddedDate(vial: Vial): LocalDate {
+  return toLocalDate(new Date(vial.createdAt));
+}
+
+/**
+ * The first date on which a dose draws from `vial` without the user picking it: the date of its
+ * opening or, if unopened, the later of its addition and its predecessor's closing. Without a vial,
+ * the date on which stock ran out. Never after `today`, which travel can move backwards.
+ */
+export function getFirstDrawDate(
+  { lastClosedVial }: CompoundVials,
+  vial: Vial | undefined,
+  today: LocalDate,
+): LocalDate {
+  const closedDate = (lastClosedVial?.lastUsedAt && lastClosedVial.lastMovedDate) || '';
+  const addedDate = vial ? getAddedDate(vial) : '';
+  const date = vial?.firstUsedDate ?? (addedDate > closedDate ? addedDate : closedDate);
+  return date < today ? date : today;
 }

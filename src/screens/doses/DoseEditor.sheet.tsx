@@ -149,9 +149,7 @@ export function DoseEditorSheet({ target, entry, initialOption }: DoseEditorProp
         />
       )}
       <FormTextField control={control} name="note" label="Note" placeholder="Optional" multiline />
-      {isTaken && vials.length > 0 && (
-        <VialField control={control} vials={vials} unit={compound.unit} log={log} />
-      )}
+      {isTaken && vials.length > 0 && <VialField control={control} doseOption={option} log={log} />}
       {log && (
         <>
           <ListSection>

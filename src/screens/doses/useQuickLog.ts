@@ -8,8 +8,8 @@ import { useDoseFeedback } from './hooks/useDoseFeedback';
 
 /** Logs a dose without the sheet, with a haptic and Undo. Resolves to null after showing an error. */
 export function useQuickLog() {
-  const { showToast, showError } = useToasts();
-  const { reportLogged } = useDoseFeedback();
+  const { showError } = useToasts();
+  const { reportLogged, reportAlreadyLogged } = useDoseFeedback();
   const [logDose] = useLogDoseMutation();
   const lastLogIdRef = useRef<string>(null);
 
@@ -23,7 +23,7 @@ export function useQuickLog() {
     if (result.log.id === lastLogIdRef.current) return result;
     lastLogIdRef.current = result.log.id;
     if (result.outcome === 'logged') void reportLogged(result);
-    else showToast({ message: `This dose was already ${result.log.status}`, tone: 'warning' });
+    else reportAlreadyLogged(result.log);
     return result;
   };
 }

@@ -10,7 +10,7 @@ import { QueryContent } from '@/components/QueryContent';
 import { Text } from '@/components/Text';
 import { isExpired, isInStock } from '@/domain/stock/vial';
 import { Page } from '@/layouts/Page.layout';
-import { describeVialDates, VIAL_STATE_LABELS } from '@/lib/describeStock';
+import { describeVialDates, describeVialState, describeVialTurn } from '@/lib/describeStock';
 import type { ScreenProps } from '@/navigation/routes';
 import type { VialDetail } from '@/services/inventory.service';
 import { useTodayDate } from '@/store/hooks';
@@ -27,8 +27,7 @@ function VialContent({ vial, compound, movements }: VialDetail) {
   const actions = useVialActions(vial, compound);
   const hasStock = isInStock(vial);
   const hasExpired = hasStock && isExpired(vial, today);
-  // A vial that came next by itself is passed over once it has expired, unless the user opens it.
-  const canActivate = hasStock && (vial.state !== 'active' || vial.firstUsedDate === null);
+  const turnText = describeVialTurn(vial, today);
   return (
     <>
       <Card>
@@ -37,7 +36,7 @@ function VialContent({ vial, compound, movements }: VialDetail) {
           <View className="flex-1 gap-1">
             <View className="flex-row flex-wrap gap-1.5">
               <Badge
-                label={VIAL_STATE_LABELS[vial.state]}
+                label={describeVialState(vial, today)}
                 tone={vial.state === 'active' ? 'accent' : 'muted'}
               />
               {hasExpired && <Badge label="Expired" tone="danger" />}
@@ -47,11 +46,16 @@ function VialContent({ vial, compound, movements }: VialDetail) {
             {vial.lotNumber && <Text variant="secondary">{`Lot ${vial.lotNumber}`}</Text>}
           </View>
         </View>
-        {canActivate && (
-          <Button
-            label={vial.firstUsedDate === null ? 'Open this vial' : 'Use this vial'}
-            onPress={actions.activate}
-          />
+        {turnText && (
+          <>
+            <Text variant="secondary" className="px-1">
+              {turnText}
+            </Text>
+            <Button
+              label={vial.firstUsedDate === null ? 'Open this vial' : 'Use this vial'}
+              onPress={actions.activate}
+            />
+          </>
         )}
         <View className="flex-row flex-wrap gap-2">
           <Button

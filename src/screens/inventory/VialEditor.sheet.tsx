@@ -38,7 +38,8 @@ export function VialEditorSheet({ compound, editedVial, templateVial }: VialEdit
   const { decimalSeparator } = useLocaleSettings();
   const [addVials] = useAddVialsMutation();
   const [updateVial] = useUpdateVialMutation();
-  const doseOptions = useGetDoseEntryQuery({ type: 'manual' }).data?.options;
+  const doseOptions = useGetDoseEntryQuery({ type: 'manual' }, { refetchOnMountOrArgChange: true })
+    .data?.options;
   const doseMicros =
     doseOptions?.find((option) => option.compound.id === compound.id)?.amountMicros ??
     compound.defaultDoseMicros;

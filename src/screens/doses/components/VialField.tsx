@@ -3,24 +3,22 @@ import { useController, useWatch, type Control } from 'react-hook-form';
 import { PickerField } from '@/components/form/PickerField';
 import { usePickers } from '@/components/overlays/usePickers';
 import { Text } from '@/components/Text';
-import type { DoseUnit } from '@/domain/compound/compound';
 import type { DoseLog } from '@/domain/dose/doseLog';
-import type { Vial } from '@/domain/stock/vial';
-import { describeVialDates, VIAL_STATE_LABELS } from '@/lib/describeStock';
+import { describeVialDates, describeVialState } from '@/lib/describeStock';
 import { joinDetails } from '@/lib/formatText';
+import type { DoseOption } from '@/services/doseEntry.service';
 import { useFormatter, useTodayDate } from '@/store/hooks';
 
 import { AUTOMATIC_VIAL, NO_VIAL, type DoseFormOutput, type DoseFormValues } from '../doseForm';
 
 interface VialFieldProps {
   control: Control<DoseFormValues, unknown, DoseFormOutput>;
-  /** In draw order. */
-  vials: Vial[];
-  unit: DoseUnit;
+  doseOption: DoseOption;
   log: DoseLog | null;
 }
 
-export function VialField({ control, vials, unit, log }: VialFieldProps) {
+export function VialField({ control, doseOption, log }: VialFieldProps) {
+  const { compound, vials, firstDrawDate } = doseOption;
   const { pickOption } = usePickers();
   const { formatAmount } = useFormatter();
   const today = useTodayDate();
@@ -41,7 +39,7 @@ export function VialField({ control, vials, unit, log }: VialFieldProps) {
         },
     ...vials.map((vial) => ({
       value: vial.id,
-      label: `${VIAL_STATE_LABELS[vial.state]} · ${formatAmount(vial.remainingMicros, unit)} left`,
+      label: `${describeVialState(vial, today)} · ${formatAmount(vial.remainingMicros, compound.unit)} left`,
       description: joinDetails(
         describeVialDates(vial, today),
         vial.lotNumber && `Lot ${vial.lotNumber}`,
@@ -49,7 +47,7 @@ export function VialField({ control, vials, unit, log }: VialFieldProps) {
     })),
     { value: NO_VIAL, label: 'No vial', description: 'Leaves your stock unchanged' },
   ];
-  const predatesVial = !log && value === AUTOMATIC_VIAL && date < (vials[0]?.firstUsedDate ?? '');
+  const isBeforeOpening = !isEditingDraw && value === AUTOMATIC_VIAL && date < firstDrawDate;
 
   return (
     <>
@@ -60,7 +58,7 @@ export function VialField({ control, vials, unit, log }: VialFieldProps) {
           onChange((await pickOption({ title: 'Draw from', options, value })) ?? value)
         }
       />
-      {predatesVial && (
+      {isBeforeOpening && (
         <Text variant="secondary" className="-mt-2 px-2">
           This is before your vial was opened. Pick a vial if the dose should come out of it.
         </Text>

@@ -79,6 +79,8 @@ export function useDoseFeedback() {
         true,
       );
     },
+    reportAlreadyLogged: ({ status }: DoseLog) =>
+      showToast({ message: `This dose was already ${status}`, tone: 'warning' }),
     reportEdited: (saved: SavedDose, previousLog: DoseLog) =>
       report(saved, { message: 'Changes saved' }, saved.log.localDate !== previousLog.localDate),
   };

@@ -6,8 +6,10 @@ import type { Compound } from '@/domain/compound/compound';
 import type { DoseLog } from '@/domain/dose/doseLog';
 import { isUnusualAmount, UNUSUAL_DOSE_FACTOR } from '@/domain/dose/doseRules';
 import type { ScheduledDose } from '@/domain/dose/scheduledDose';
+import { toLocalDate } from '@/domain/time/localDate';
 import { toRecordedTime } from '@/domain/time/toRecordedTime';
 import { formatRelativeDate } from '@/lib/formatDate';
+import { joinDetails, SLOT_LABELS } from '@/lib/formatText';
 import type { DoseSlot } from '@/services/dose.service';
 import type { DoseEntry } from '@/services/doseEntry.service';
 import {
@@ -31,7 +33,7 @@ export function useSaveDose(entry: DoseEntry, compound: Compound) {
   const { close } = useSheet();
   const { formatAmount, formatTime } = useFormatter();
   const today = useTodayDate();
-  const { reportLogged, reportEdited } = useDoseFeedback();
+  const { reportLogged, reportAlreadyLogged, reportEdited } = useDoseFeedback();
   const [logDose] = useLogDoseMutation();
   const [updateDoseLog] = useUpdateDoseLogMutation();
   const [getNearbyDose] = useLazyGetNearbyDoseQuery();
@@ -82,22 +84,51 @@ export function useSaveDose(entry: DoseEntry, compound: Compound) {
     });
   }
 
+  /** A log that moves to another date may be that date's dose. Resolves to null on cancel. */
+  async function resolveMovedLink(
+    log: DoseLog,
+    { takenAt, isExtra }: DoseFormOutput,
+  ): Promise<DoseLink | null> {
+    const isMoved = takenAt !== undefined && toLocalDate(new Date(takenAt)) !== log.localDate;
+    if (!isMoved || isExtra || !log.slot || !log.scheduledDate) return {};
+    const dose = await getNearbyDose({ compoundId: compound.id, takenAt }).unwrap();
+    if (!dose || dose.log) return {};
+    const describeSlot = ({ slot, date }: DoseSlot) =>
+      joinDetails(formatRelativeDate(date, today), `${SLOT_LABELS[slot]} dose`);
+    return choose<DoseLink>({
+      title: 'Which dose was this?',
+      message: 'The other one will show as not logged.',
+      options: [
+        { value: linkTo(dose), label: describeSlot(dose), variant: 'secondary' },
+        {
+          value: {},
+          label: describeSlot({ slot: log.slot, date: log.scheduledDate }),
+          variant: 'secondary',
+        },
+      ],
+    });
+  }
+
   async function createLog(values: DoseFormOutput, link: DoseLink | null): Promise<void> {
     if (!link) return;
     const input = { ...values, ...link, compoundId: compound.id, id: newLogId };
     const result = await logDose(input).unwrap();
-    if (result.log.id !== newLogId) {
-      // A notification action or a sync filled the slot while the sheet was open.
+    // A notification action or a sync can fill the slot while the sheet is open.
+    const isSlotFilled = result.log.id !== newLogId;
+    if (isSlotFilled && values.status === 'taken') {
       return createLog(values, await confirmSecondLog(result.log));
     }
     close();
-    if (result.outcome === 'logged') void reportLogged(result);
+    if (isSlotFilled) reportAlreadyLogged(result.log);
+    else if (result.outcome === 'logged') void reportLogged(result);
   }
 
   return async (values: DoseFormOutput): Promise<void> => {
     if (!(await confirmAmount(values.amountMicros))) return;
     if (!entry.log) return createLog(values, await resolveLink(values.takenAt));
-    const result = await updateDoseLog({ ...values, id: entry.log.id }).unwrap();
+    const link = await resolveMovedLink(entry.log, values);
+    if (!link) return;
+    const result = await updateDoseLog({ ...values, ...link, id: entry.log.id }).unwrap();
     close();
     void reportEdited(result, entry.log);
   };

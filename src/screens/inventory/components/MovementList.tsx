@@ -13,7 +13,7 @@ import { Text } from '@/components/Text';
 import type { Compound } from '@/domain/compound/compound';
 import type { Vial } from '@/domain/stock/vial';
 import type { VialMovement } from '@/domain/stock/vialLedger';
-import { toLocalDate } from '@/domain/time/localDate';
+import { getAddedDate } from '@/domain/stock/vialOrder';
 import { formatRelativeDate } from '@/lib/formatDate';
 import { useDoseSheet } from '@/screens/doses/useDoseSheet';
 import { useFormatter, useTodayDate } from '@/store/hooks';
@@ -73,7 +73,7 @@ export function MovementList({ vial, compound, movements }: MovementListProps) {
           icon={PackagePlus}
           iconColor="muted"
           title="Added"
-          description={formatRelativeDate(toLocalDate(new Date(vial.createdAt)), today)}
+          description={formatRelativeDate(getAddedDate(vial), today)}
           trailing={renderChange(vial.totalMicros, vial.totalMicros)}
         />
       )}

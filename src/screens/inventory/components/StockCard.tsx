@@ -16,7 +16,7 @@ import { VialGauge } from './VialGauge';
 function buildFigures(summary: StockSummary, formatNumber: (value: number) => string): Figure[] {
   const { forecast, inStockVials } = summary;
   const isBeyondHorizon = forecast.type === 'beyondHorizon';
-  const unopenedCount = inStockVials.filter(({ state }) => state === 'unopened').length;
+  const unopenedCount = inStockVials.filter(({ firstUsedDate }) => firstUsedDate === null).length;
   return [
     {
       value: `${formatNumber(forecast.doseCount)}${isBeyondHorizon ? '+' : ''}`,

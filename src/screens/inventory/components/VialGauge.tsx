@@ -30,7 +30,7 @@ export function VialGauge({ vial, color, height = VIEW_HEIGHT }: VialGaugeProps)
   const capColor = useColor('muted');
   const fillRatio = vial ? Math.min(1, vial.remainingMicros / vial.totalMicros) : 0;
   const liquidHeight = Math.max(MIN_LIQUID_HEIGHT, fillRatio * (LIQUID_BOTTOM - LIQUID_TOP));
-  const isSealed = vial?.state === 'unopened';
+  const isSealed = fillRatio > 0 && vial?.firstUsedDate === null;
 
   return (
     <View accessible role="img" aria-label={`${Math.round(fillRatio * 100)}% full`}>

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ListRow } from '@/components/list/ListRow';
 import type { Compound } from '@/domain/compound/compound';
 import { isExpired, isInStock, type Vial } from '@/domain/stock/vial';
-import { describeExpiry, describeVialDates, VIAL_STATE_LABELS } from '@/lib/describeStock';
+import { describeExpiry, describeVialDates, describeVialState } from '@/lib/describeStock';
 import { joinDetails } from '@/lib/formatText';
 import { useFormatter, useTodayDate } from '@/store/hooks';
 
@@ -15,9 +15,11 @@ export function VialRow({ vial, compound }: { vial: Vial; compound: Compound }) 
   const today = useTodayDate();
   const hasStock = isInStock(vial);
   const amount = formatAmount(hasStock ? vial.remainingMicros : vial.totalMicros, compound.unit);
-  const title = joinDetails(VIAL_STATE_LABELS[vial.state], hasStock ? amount : `${amount} vial`);
+  const title = joinDetails(describeVialState(vial, today), hasStock ? amount : `${amount} vial`);
   const description = joinDetails(
-    vial.state === 'unopened' ? describeExpiry(vial, today) : describeVialDates(vial, today),
+    hasStock && vial.firstUsedDate === null
+      ? describeExpiry(vial, today)
+      : describeVialDates(vial, today),
     vial.lotNumber && `Lot ${vial.lotNumber}`,
   );
   return (
