@@ -25,8 +25,16 @@ function formatAdherenceTable(systemText: string): string {
   ].join('\n');
 }
 
-/** A scripted reply with two cards and a memory item, for the compounds in `systemText`. */
-export function buildDemoReply(systemText: string): string {
+function buildPatternReply(compound: string): string {
+  const suggestions = [
+    { action: 'changeSchedule', compound, pattern: { type: 'everyN', everyN: 2 } },
+    { action: 'pause', compound },
+  ];
+  return `Here are both options.${formatStructuredBlock({ suggestions })}`;
+}
+
+/** A scripted reply with two cards, for the compounds in `systemText`. */
+export function buildDemoReply(systemText: string, question: string): string {
   const [first, second = first] = [...systemText.matchAll(ACTIVE_COMPOUND_PATTERN)].map(
     ([, quotedName = '', schedule = '']) => ({ name: JSON.parse(quotedName), schedule }),
   );
@@ -34,6 +42,7 @@ export function buildDemoReply(systemText: string): string {
   if (!first || !second) {
     return `${summary}\n\n${CARD_STEPS}`;
   }
+  if (/pause/i.test(question)) return buildPatternReply(first.name);
   const block = formatStructuredBlock({
     suggestions: [
       {

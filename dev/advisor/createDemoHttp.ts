@@ -31,8 +31,9 @@ async function answerDemoRequest({ method, body = '' }: HttpRequest): Promise<Ht
   if (method === 'GET') {
     return createResponse([JSON.stringify({ data: DEMO_MODELS.map((id) => ({ id })) })]);
   }
-  const [{ role, content }] = JSON.parse(body).messages;
-  const textReply = role === 'system' ? buildDemoReply(content) : 'OK';
+  const { messages } = JSON.parse(body);
+  const [{ role, content }] = messages;
+  const textReply = role === 'system' ? buildDemoReply(content, messages.at(-1).content) : 'OK';
   const reply = Array.isArray(content) ? SAMPLE_EXTRACTION_REPLY : textReply;
   return createResponse(formatCompleteReply(reply), { chunkDelayMs: TOKEN_DELAY_MS });
 }

@@ -25,6 +25,13 @@ const receiveReply = runSteps(openConsent, allowEverything, (page) =>
   page.getByText(/^Remembered/).waitFor(),
 );
 
+const receivePatternReply = runSteps(
+  openDemoAdvisor,
+  (page) => sendFirstMessage(page, 'Every other day, or a pause'),
+  allowEverything,
+  (page) => page.getByText(/^Each dose stays/).waitFor(),
+);
+
 function createOutcomeStep(outcome: DemoOutcome, expectedText: string): Step {
   return runSteps(
     (page) => page.evaluate((value) => vialnoteDev.demoProvider.setOutcome(value), outcome),
@@ -92,6 +99,21 @@ const PAID_SCENES: Scene[] = [
       receiveReply,
       createPressStep(/^Apply: Change time/),
       createPressStep(/^Dismiss/),
+    ),
+  },
+  { name: 'advisor-chat-pattern', height: 1_100, prepare: receivePatternReply },
+  {
+    name: 'advisor-chat-outdated',
+    prepare: runSteps(receivePatternReply, createPressStep(/^Apply: Change days/)),
+  },
+  {
+    name: 'advisor-chat-unshared',
+    prepare: runSteps(
+      openDemoAdvisor,
+      openSharing,
+      createPressStep('Choose what to share'),
+      createPressStep('Allow'),
+      (page) => navigateTo(page, 'Chat'),
     ),
   },
   { name: 'advisor-chat-markdown', prepare: createOutcomeStep('reply', 'link') },

@@ -9,6 +9,7 @@ import { LockedNotice } from '@/components/billing/LockedNotice';
 import { useFeatureAccess } from '@/components/billing/useFeatureAccess';
 import { Button } from '@/components/Button';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
+import { Notice } from '@/components/Notice';
 import { useToasts } from '@/components/overlays/ToastProvider';
 import { QueryContent } from '@/components/QueryContent';
 import { Page, PAGE_CONTENT_STYLE } from '@/layouts/Page.layout';
@@ -37,7 +38,7 @@ export function ChatScreen({ navigation, route: { params } }: ScreenProps<'Chat'
   const [errorMessage, setErrorMessage] = useState<string>();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useGetConversationQuery(conversationId ? { conversationId, limit } : skipToken);
-  const hasNoProvider = useGetProviderStatusQuery().data?.config === null;
+  const { config, consent } = useGetProviderStatusQuery().data ?? {};
   const [sendMessage] = useSendMessageMutation();
   const [stopReply] = useStopReplyMutation();
   const runWithConsent = useRunWithConsent({ type: 'chat', conversationId });
@@ -74,7 +75,7 @@ export function ChatScreen({ navigation, route: { params } }: ScreenProps<'Chat'
 
   function renderFooter() {
     if (!isAllowed('advisor')) return <LockedNotice feature="advisor" />;
-    if (hasNoProvider) {
+    if (config === null) {
       return (
         <Button label="Set up a provider" onPress={() => navigation.navigate('ProviderSettings')} />
       );
@@ -121,7 +122,18 @@ export function ChatScreen({ navigation, route: { params } }: ScreenProps<'Chat'
             )}
           </QueryContent>
         ) : (
-          <StarterQuestions onSelect={changeDraft} />
+          <>
+            {consent?.categories.every((category) => category === 'messages') && (
+              <Notice
+                message="The advisor cannot see your log until you share it."
+                action={{
+                  label: 'Choose what to share',
+                  onPress: () => navigation.navigate('DataSharing'),
+                }}
+              />
+            )}
+            <StarterQuestions onSelect={changeDraft} />
+          </>
         )}
       </KeyboardChatScrollView>
     </Page>

@@ -1,8 +1,8 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { Controller, useForm } from 'react-hook-form';
 
 import { useFeatureAccess } from '@/components/billing/useFeatureAccess';
 import { Button } from '@/components/Button';
+import { createResolver } from '@/components/form/createResolver';
 import { FormTextField } from '@/components/form/FormTextField';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/overlays/Sheet';
@@ -29,7 +29,7 @@ export function MemoryEditorSheet({ item }: { item?: MemoryItem }) {
   const deleteItem = useDeleteMemoryItem();
   const [saveItem, { error }] = useSaveMemoryItemMutation();
   const { control, handleSubmit, formState } = useForm<MemoryContent>({
-    resolver: standardSchemaResolver(memoryContentSchema),
+    resolver: createResolver(memoryContentSchema),
     defaultValues: { kind: item?.kind ?? 'goal', text: item?.text ?? '' },
   });
 

@@ -1,8 +1,8 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import { Button } from '@/components/Button';
+import { createResolver } from '@/components/form/createResolver';
 import { FormTextField } from '@/components/form/FormTextField';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/SheetHost';
@@ -16,7 +16,7 @@ export function RenameConversationSheet({ id, title }: { id: string; title: stri
   const { close } = useSheet();
   const [renameConversation] = useRenameConversationMutation();
   const { control, handleSubmit, formState, setError } = useForm({
-    resolver: standardSchemaResolver(formSchema),
+    resolver: createResolver(formSchema),
     defaultValues: { title },
   });
 

@@ -138,6 +138,15 @@ describe('a reply', () => {
   });
 });
 
+describe('a new conversation', () => {
+  it('leads to the sharing settings while no records are shared', async () => {
+    await renderAdvisor(['messages']);
+    await press('New conversation');
+    await press('Choose what to share');
+    expect(await screen.findByRole('checkbox', { name: /^Labs/ })).not.toBeChecked();
+  });
+});
+
 describe('the composer', () => {
   it('sends once when a second tap arrives before the screen has rendered again', async () => {
     const { context } = await renderAdvisor();
@@ -266,6 +275,7 @@ describe('the conversation list', () => {
     await press('Back');
     lapsePaidTier(context);
     act(() => void store.dispatch(api.util.invalidateTags([...ALL_TAGS])));
+    await flushUpdates();
     await press(/^Question/);
     expect(await screen.findByText('Answer')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Message')).toBeNull();

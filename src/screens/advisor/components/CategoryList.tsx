@@ -6,8 +6,8 @@ import { CATEGORY_LABELS } from '@/lib/advisorLabels';
 
 const CATEGORY_DESCRIPTIONS: Record<DataCategory, string> = {
   messages: 'What you type in a conversation',
-  protocol: 'Compounds, schedules and stock',
-  doses: '90 days, with compound names',
+  protocol: 'Compounds, notes, schedules, stock',
+  doses: '90 days, with names, sites and notes',
   labs: 'Recent and flagged results',
   biometrics: 'Latest readings and notes',
   memory: 'Goals, constraints and decisions',

@@ -1,8 +1,8 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useFeatureAccess } from '@/components/billing/useFeatureAccess';
+import { createResolver } from '@/components/form/createResolver';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import {
   createProviderFormSchema,
@@ -33,7 +33,7 @@ export function useProviderForm(
   onSaved: () => void,
 ) {
   const form = useForm<ProviderFormValues>({
-    resolver: standardSchemaResolver(createProviderFormSchema(providerId, savedConfig)),
+    resolver: createResolver(createProviderFormSchema(providerId, savedConfig)),
     defaultValues: {
       address: savedConfig?.baseUrl ?? '',
       apiKey: '',
