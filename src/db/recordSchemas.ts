@@ -14,6 +14,7 @@ import { biometrics } from './schema/biometrics';
 import { compounds } from './schema/compounds';
 import { doseLogs } from './schema/doseLogs';
 import { labReports } from './schema/labs';
+import { lockPeriods } from './schema/lockPeriods';
 import { scheduleVersions } from './schema/scheduleVersions';
 import { vialEvents, vials } from './schema/vials';
 
@@ -29,6 +30,11 @@ export const compoundRecordSchema = createRecordSchema(compounds, {
   name: z.string().min(1),
   defaultDoseMicros: positiveMicros,
   createdAt: instant,
+});
+
+export const lockPeriodRecordSchema = createRecordSchema(lockPeriods, {
+  startDate: date,
+  endDate: date,
 });
 
 export const scheduleVersionRecordSchema = createRecordSchema(scheduleVersions, {

@@ -14,6 +14,7 @@ import { compoundMerges } from './schema/compoundMerges';
 import { compounds } from './schema/compounds';
 import { doseLogs } from './schema/doseLogs';
 import { labMarkerAliases, labMarkers, labReports } from './schema/labs';
+import { lockPeriods } from './schema/lockPeriods';
 import { scheduleVersions } from './schema/scheduleVersions';
 import { sites } from './schema/sites';
 import { vialEvents, vials } from './schema/vials';
@@ -55,6 +56,7 @@ function createEntry(
 export const RECORD_TABLES: readonly RecordTableEntry[] = [
   createEntry(compoundMerges, createRecordSchema(compoundMerges, {})),
   createEntry(compounds, schemas.compoundRecordSchema),
+  createEntry(lockPeriods, schemas.lockPeriodRecordSchema),
   createEntry(scheduleVersions, schemas.scheduleVersionRecordSchema),
   createEntry(vials, schemas.vialRecordSchema),
   createEntry(vialEvents, schemas.vialEventRecordSchema),

@@ -4,6 +4,7 @@ import type { RecordTableName } from '@/domain/backup/recordFormat';
 export const RECORD_LABELS: Record<RecordTableName, string> = {
   compounds: 'compound',
   compound_merges: 'merge choice',
+  lock_periods: 'locked period',
   schedule_versions: 'schedule',
   dose_logs: 'dose',
   sites: 'injection site',

@@ -1,15 +1,13 @@
 import { z } from 'zod/v3';
 
+import { selectCompounds } from '@/db/queries/compound.queries';
 import { selectLastTakenLog } from '@/db/queries/history.queries';
-import {
-  closeLockPeriods,
-  openLockPeriods,
-  selectActiveCompounds,
-  selectLockPeriods,
-} from '@/db/queries/lockPeriod.queries';
-import { createRecordNotFoundError } from '@/db/records';
+import { selectLockPeriods } from '@/db/queries/lockPeriod.queries';
+import { createRecordNotFoundError, insertRecord, updateRecord } from '@/db/records';
 import { runInTransaction } from '@/db/runInTransaction';
 import { compounds } from '@/db/schema/compounds';
+import { lockPeriods } from '@/db/schema/lockPeriods';
+import { compareText } from '@/domain/compareText';
 import type { CompoundColor } from '@/domain/compound/compound';
 import { isLocked, type LockPeriod } from '@/domain/entitlement/lockPeriod';
 import { toLocalDate } from '@/domain/time/localDate';
@@ -42,11 +40,29 @@ export function assertCompoundUnlocked(context: ServiceContext, compoundId: stri
   );
 }
 
-/** Without any taken dose, the first of `compoundIds` is returned. */
-function findMostRecentlyDosedId({ db }: ServiceContext, compoundIds: string[]) {
-  return compoundIds
-    .map((id) => ({ id, lastTakenAt: selectLastTakenLog(db, id)?.takenAt ?? '' }))
-    .sort((first, second) => second.lastTakenAt.localeCompare(first.lastTakenAt))[0]?.id;
+function listActiveCompounds({ db }: ServiceContext) {
+  return selectCompounds(db).filter(({ isArchived }) => !isArchived);
+}
+
+/** Every non-archived compound, oldest first. */
+export function listCompoundLocks(context: ServiceContext): CompoundLockState[] {
+  const periods = listLockPeriods(context);
+  return listActiveCompounds(context).map(({ id, name, color }) => ({
+    id,
+    name,
+    color,
+    lastTakenAt: selectLastTakenLog(context.db, id)?.takenAt ?? null,
+    isLocked: isLocked(periods, id),
+  }));
+}
+
+/** The most recently dosed compound. One that is not locked yet precedes it, as after a restore. */
+function findDefaultUnlockedId(context: ServiceContext): string | undefined {
+  return listCompoundLocks(context).sort(
+    (first, second) =>
+      Number(first.isLocked) - Number(second.isLocked) ||
+      compareText(second.lastTakenAt ?? '', first.lastTakenAt ?? ''),
+  )[0]?.id;
 }
 
 function resolveLockedIds(context: ServiceContext): string[] {
@@ -54,48 +70,40 @@ function resolveLockedIds(context: ServiceContext): string[] {
     storedUnlockedId.remove(context);
     return [];
   }
-  const activeIds = selectActiveCompounds(context.db).map(({ id }) => id);
+  const activeIds = listActiveCompounds(context).map(({ id }) => id);
   let unlockedId = storedUnlockedId.read(context);
   if (unlockedId === undefined || !activeIds.includes(unlockedId)) {
-    unlockedId = findMostRecentlyDosedId(context, activeIds);
+    unlockedId = findDefaultUnlockedId(context);
     if (unlockedId) storedUnlockedId.write(context, unlockedId);
   }
   return activeIds.filter((id) => id !== unlockedId);
 }
 
 /**
- * Brings the locks in line with the tier. Idempotent. Call it whenever the set of non-archived
- * compounds or the entitlement has changed.
+ * Reconciles the open lock periods with the tier. Idempotent. Call it after a change to the
+ * entitlement or the set of non-archived compounds, and after receiving lock periods.
  */
 export function applyCompoundLocks(context: ServiceContext): void {
-  const { db, clock } = context;
+  const { db, clock, createId } = context;
   const today = toLocalDate(clock.getNow());
   runInTransaction(db, () => {
-    const expectedIds = resolveLockedIds(context);
-    const currentIds = selectLockPeriods(db)
-      .filter(({ endDate }) => endDate === null)
-      .map(({ compoundId }) => compoundId);
-    const idsToUnlock = currentIds.filter((id) => !expectedIds.includes(id));
-    const idsToLock = expectedIds.filter((id) => !currentIds.includes(id));
-    closeLockPeriods(db, idsToUnlock, today);
-    openLockPeriods(db, idsToLock, today);
+    const lockedIds = resolveLockedIds(context);
+    const periods = selectLockPeriods(db);
+    for (const { id, compoundId, endDate } of periods) {
+      if (endDate !== null || lockedIds.includes(compoundId)) continue;
+      updateRecord(context, lockPeriods, id, { endDate: today });
+    }
+    for (const compoundId of lockedIds) {
+      if (isLocked(periods, compoundId)) continue;
+      insertRecord(context, lockPeriods, { id: createId(), compoundId, startDate: today });
+    }
   });
 }
 
 export function chooseUnlockedCompound(context: ServiceContext, compoundId: string): void {
-  if (!selectActiveCompounds(context.db).some(({ id }) => id === compoundId)) {
+  if (!listActiveCompounds(context).some(({ id }) => id === compoundId)) {
     throw createRecordNotFoundError(compounds, compoundId);
   }
   storedUnlockedId.write(context, compoundId);
   applyCompoundLocks(context);
-}
-
-/** Every non-archived compound, oldest first. */
-export function listCompoundLocks(context: ServiceContext): CompoundLockState[] {
-  const periods = listLockPeriods(context);
-  return selectActiveCompounds(context.db).map((compound) => ({
-    ...compound,
-    lastTakenAt: selectLastTakenLog(context.db, compound.id)?.takenAt ?? null,
-    isLocked: isLocked(periods, compound.id),
-  }));
 }

@@ -5,6 +5,7 @@ import { conversations, memoryItems, messages, suggestionCards } from '@/db/sche
 import { biometrics } from '@/db/schema/biometrics';
 import { compoundMerges } from '@/db/schema/compoundMerges';
 import { labMarkerAliases, labMarkers, labReports } from '@/db/schema/labs';
+import { lockPeriods } from '@/db/schema/lockPeriods';
 import { vialBalances } from '@/db/schema/vials';
 import type { RecordsByTable } from '@/domain/backup/backup';
 import { compareText } from '@/domain/compareText';
@@ -115,6 +116,12 @@ export async function seedAllTables(context: ServiceContext) {
     firstCompoundId: compoundId,
     secondCompoundId: createId(),
     isMerged: false,
+  });
+  insertRecord(context, lockPeriods, {
+    id: createId(),
+    compoundId,
+    startDate: '2026-12-01',
+    endDate: '2026-12-03',
   });
   seedAdvisorRecords(context, compoundId, version.id);
   return { compoundId, vialId, logId: log.id, ...(await seedLabReport(context)) };

@@ -152,10 +152,12 @@ CREATE TABLE `lab_reports` (
 --> statement-breakpoint
 CREATE INDEX `lab_reports_by_date` ON `lab_reports` (`date`);--> statement-breakpoint
 CREATE TABLE `lock_periods` (
-	`id` integer PRIMARY KEY NOT NULL,
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
 	`compound_id` text NOT NULL,
 	`start_date` text NOT NULL,
-	`end_date` text
+	`end_date` text,
+	FOREIGN KEY (`compound_id`) REFERENCES `compounds`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
 CREATE TABLE `schedule_versions` (

@@ -11,7 +11,6 @@ import { runInTransaction } from '../runInTransaction';
 import { compoundMerges } from '../schema/compoundMerges';
 import { compounds } from '../schema/compounds';
 import { labReports } from '../schema/labs';
-import { lockPeriods } from '../schema/lockPeriods';
 import { tombstones } from '../schema/tombstones';
 
 /** Stays under SQLite's limit on bound parameters, and bounds the memory of one page. */
@@ -106,10 +105,6 @@ export function foldCompound(db: Database, duplicateId: string, survivorId: stri
       .where(eq(column, duplicateId))
       .run();
   }
-  db.update(lockPeriods)
-    .set({ compoundId: survivorId })
-    .where(eq(lockPeriods.compoundId, duplicateId))
-    .run();
   db.delete(compounds).where(eq(compounds.id, duplicateId)).run();
 }
 

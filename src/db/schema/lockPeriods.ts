@@ -1,10 +1,17 @@
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-/** Device-local, like the entitlement that it follows: never synced or backed up. */
+import { recordColumns } from '../recordColumns';
+import { compounds } from './compounds';
+
+/**
+ * Backup and sync carry these rows, so that locked dates are exempt on every device. They grant
+ * nothing: `applyCompoundLocks` opens and closes them according to this device's own tier.
+ */
 export const lockPeriods = sqliteTable('lock_periods', {
-  id: integer('id').primaryKey(),
-  // No foreign key: restore and sync replace compounds without regard to this table.
-  compoundId: text('compound_id').notNull(),
+  ...recordColumns,
+  compoundId: text('compound_id')
+    .notNull()
+    .references(() => compounds.id),
   startDate: text('start_date').notNull(),
   endDate: text('end_date'),
 });

@@ -7,6 +7,7 @@ export const RECORD_FORMAT_VERSION = 1;
 export const RECORD_TABLE_NAMES = [
   'compounds',
   'compound_merges',
+  'lock_periods',
   'schedule_versions',
   'dose_logs',
   'sites',

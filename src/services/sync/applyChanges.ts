@@ -18,6 +18,7 @@ import {
   RECORD_TABLES,
   type RecordTableEntry,
 } from '@/db/recordTables';
+import { runInTransaction } from '@/db/runInTransaction';
 import type { RecordTableName } from '@/domain/backup/recordFormat';
 import { groupBy } from '@/domain/groupBy';
 import { isNewerVersion, type RecordChange, type StoredRecord } from '@/domain/sync/recordChange';
@@ -135,7 +136,6 @@ function applyWinners(merge: Merge, entry: RecordTableEntry, winners: RecordChan
   write(merge, entry, winners.filter(isUpsert));
   if (entry.name === 'compounds' || entry.name === 'compound_merges') {
     foldMergedCompounds(merge.context);
-    applyCompoundLocks(merge.context);
   }
 }
 
@@ -145,12 +145,7 @@ function listEventVialIds({ db }: Merge, changes: RecordChange[] = []): string[]
   return events.map(({ vialId }) => vialId as string);
 }
 
-/** Merges `changes` atomically, in any order and any number of times. True if one was newer. */
-export function applyChanges(
-  context: ServiceContext,
-  deviceId: string,
-  changes: RecordChange[],
-): boolean {
+function mergeChanges(context: ServiceContext, deviceId: string, changes: RecordChange[]): boolean {
   const merge = { context, db: context.db, deviceId };
   const changesByTable = groupBy(changes, ({ tableName }) => tableName);
   const eventChanges = changesByTable.get('vial_events');
@@ -175,5 +170,19 @@ export function applyChanges(
       ],
     });
     return true;
+  });
+}
+
+/** Merges `changes` atomically, in any order and any number of times. True if one was newer. */
+export function applyChanges(
+  context: ServiceContext,
+  deviceId: string,
+  changes: RecordChange[],
+): boolean {
+  return runInTransaction(context.db, () => {
+    const hasNewerChange = mergeChanges(context, deviceId, changes);
+    // Opening or closing a lock period is this device's own edit, and belongs in the outbox.
+    if (hasNewerChange) applyCompoundLocks(context);
+    return hasNewerChange;
   });
 }

@@ -18,8 +18,6 @@ const DEVICE_LOCAL_TABLES = [
   // Derived from the records.
   'vial_balances',
   'vial_deductions',
-  // Follows the plan, which a backup never grants.
-  'lock_periods',
   // A restore never deletes.
   'tombstones',
   'sync_authors',

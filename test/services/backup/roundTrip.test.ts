@@ -129,6 +129,7 @@ it('restores any data to an equal database, and a second restore adds nothing', 
   const property = fc.asyncProperty(dataArbitrary, async (data) => {
     const [source, target] = [await createTestContext(), await createTestContext()];
     await seedData(source, data);
+    grantPaidTier(target);
     const text = await createBackupText(source);
     await restoreBackupText(target, text);
 
