@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
@@ -6,6 +5,7 @@ import { nameSchema } from '@/domain/textFields';
 import { getErrorMessage } from '@/store/errors';
 
 import { Button } from '../Button';
+import { createResolver } from '../form/createResolver';
 import { FormTextField } from '../form/FormTextField';
 import { Sheet } from './Sheet';
 import { useSheet } from './SheetHost';
@@ -32,7 +32,7 @@ export function NameSheet({
   const { close } = useSheet();
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { name: initialName },
-    resolver: standardSchemaResolver(formSchema),
+    resolver: createResolver(formSchema),
   });
 
   const submit = handleSubmit(async ({ name }) => {

@@ -1,10 +1,10 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { CompoundBadge } from '@/components/CompoundBadge';
+import { createResolver } from '@/components/form/createResolver';
 import { FormTextField } from '@/components/form/FormTextField';
 import { ListSection } from '@/components/list/ListSection';
 import { SwitchRow } from '@/components/list/SwitchRow';
@@ -70,7 +70,7 @@ export function DoseEditorSheet({ target, entry, initialOption }: DoseEditorProp
   );
   const form = useForm<DoseFormValues, unknown, DoseFormOutput>({
     defaultValues,
-    resolver: standardSchemaResolver(createDoseFormSchema(decimalSeparator, clock)),
+    resolver: createResolver(createDoseFormSchema(decimalSeparator, clock)),
   });
   const { control, formState } = form;
   const [status, site, isExtra] = useWatch({ control, name: ['status', 'site', 'isExtra'] });

@@ -1,8 +1,8 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import { Button } from '@/components/Button';
+import { createResolver } from '@/components/form/createResolver';
 import { FormTextField } from '@/components/form/FormTextField';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/SheetHost';
@@ -22,7 +22,7 @@ export function VialCorrectionSheet({ vial, compound }: { vial: Vial; compound: 
   const [correctVial] = useCorrectVialMutation();
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { remaining: formatAmountInput(vial.remainingMicros) },
-    resolver: standardSchemaResolver(
+    resolver: createResolver(
       z.object({ remaining: createAmountField(decimalSeparator, { isZeroAllowed: true }) }),
     ),
   });

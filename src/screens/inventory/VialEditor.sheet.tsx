@@ -1,9 +1,9 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import Package from 'lucide-react-native/icons/package';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { createResolver } from '@/components/form/createResolver';
 import { FormTextField } from '@/components/form/FormTextField';
 import { IconBadge } from '@/components/IconBadge';
 import { Notice } from '@/components/Notice';
@@ -55,7 +55,7 @@ export function VialEditorSheet({ compound, editedVial, templateVial }: VialEdit
       openedDate: editedVial?.firstUsedDate ?? null,
       expiryDate: editedVial?.expiryDate ?? null,
     },
-    resolver: standardSchemaResolver(createVialFormSchema(decimalSeparator)),
+    resolver: createResolver(createVialFormSchema(decimalSeparator)),
   });
   const { control, formState } = form;
 
