@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
@@ -39,10 +38,6 @@ export function TimeChart<Point extends ChartPoint>({
   selectedPoint,
   onSelectPoint,
 }: TimeChartProps<Point>) {
-  const navigation = useNavigation();
-  // From iOS 26, a swipe to the right anywhere on a screen goes back, and would compete with the
-  // drag. The swipe from the left edge is unaffected.
-  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
   const [width, setWidth] = useState(0);
   const geometry = useMemo(
     () => buildChartGeometry({ ...spec, width, height: CHART_HEIGHT }),

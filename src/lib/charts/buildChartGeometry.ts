@@ -1,18 +1,10 @@
-import { scaleLinear } from 'd3-scale';
-import { line } from 'd3-shape';
-
 import type { ChartPoint } from '@/domain/charts/chartPoint';
 import { downsamplePoints } from '@/domain/charts/downsamplePoints';
 import { DAY_MS } from '@/domain/time/durations';
 
 import { buildBands, type ChartBand } from './buildBands';
-import {
-  buildTimeTicks,
-  buildValueTicks,
-  estimateTextWidth,
-  VALUE_TICK_COUNT,
-  type AxisTick,
-} from './buildTicks';
+import { buildTimeTicks, buildValueTicks, estimateTextWidth, type AxisTick } from './buildTicks';
+import { createLinearScale, listEnclosingTicks, listInnerTicks } from './linearScale';
 
 export interface ChartMarker {
   timeMs: number;
@@ -56,6 +48,8 @@ export const CHART_FONT_SIZE = 11;
 const PLOT_INSET = 10;
 const MARKER_LABEL_HEIGHT = 18;
 const TIME_AXIS_HEIGHT = 24;
+const GRID_STEP_COUNT = 4;
+const BAND_STEP_COUNT = 2;
 const MIN_DOT_SPACING = 7;
 const MIN_MARKER_SPACING = 6;
 
@@ -77,6 +71,23 @@ function getValueDomain(points: readonly ChartPoint[], minSpanRatio: number) {
   const minSpan = Math.max(Math.abs(min), Math.abs(max)) * minSpanRatio || 1;
   const padding = Math.max(0, minSpan - (max - min)) / 2;
   return [min < 0 ? min - padding : Math.max(0, min - padding), max + padding] as const;
+}
+
+/** A range band labels its own edges; without one, grid lines enclose the values. */
+function getValueAxis(points: readonly ChartPoint[], minSpanRatio: number) {
+  const domain = getValueDomain(points, minSpanRatio);
+  if (points.some(({ bounds }) => bounds)) {
+    return { domain, roundValues: listInnerTicks(domain, BAND_STEP_COUNT) };
+  }
+  const roundValues = listEnclosingTicks(domain, GRID_STEP_COUNT);
+  return { domain: [Math.min(...roundValues), Math.max(...roundValues)] as const, roundValues };
+}
+
+function buildLinePath(
+  positions: readonly { x: number; ys: number[] }[],
+  seriesIndex: number,
+): string {
+  return `M${positions.map(({ x, ys }) => `${x.toFixed(1)},${ys[seriesIndex]?.toFixed(1)}`).join('L')}`;
 }
 
 /** Walks from the newest marker, so that the current dose keeps its label on a crowded chart. */
@@ -105,19 +116,17 @@ export function buildChartGeometry<Point extends ChartPoint>(
 
   const top = visibleMarkers.length > 0 ? MARKER_LABEL_HEIGHT : 0;
   const bottom = height - TIME_AXIS_HEIGHT;
-  const scaleY = scaleLinear(getValueDomain(points, minSpanRatio), [
-    bottom - PLOT_INSET,
-    top + PLOT_INSET,
-  ]);
-  // A range band labels its own edges; without one, grid lines enclose the values.
-  if (!points.some(({ bounds }) => bounds)) scaleY.nice(VALUE_TICK_COUNT);
-  const valueTicks = points.length > 0 ? buildValueTicks(points, scaleY, formatValue) : [];
+  const { domain, roundValues } = getValueAxis(points, minSpanRatio);
+  const scaleY = createLinearScale(domain, [bottom - PLOT_INSET, top + PLOT_INSET]).toCoordinate;
+  const valueTicks =
+    points.length > 0 ? buildValueTicks(points, roundValues, scaleY, formatValue) : [];
   const valueAxisWidth = Math.max(
     0,
     ...valueTicks.map(({ label }) => estimateTextWidth(label) + 8),
   );
   const plot = { left: 0, top, right: width - valueAxisWidth, bottom };
-  const scaleX = scaleLinear([startMs, endMs], [PLOT_INSET, plot.right - PLOT_INSET]);
+  const timeScale = createLinearScale([startMs, endMs], [PLOT_INSET, plot.right - PLOT_INSET]);
+  const scaleX = timeScale.toCoordinate;
 
   const positions = points.map((point) => ({
     point,
@@ -125,13 +134,10 @@ export function buildChartGeometry<Point extends ChartPoint>(
     ys: point.values.map((value) => scaleY(value)),
   }));
   const drawnWidth = (positions.at(-1)?.x ?? 0) - (positions[0]?.x ?? 0);
-  const buildPath = line().digits(1);
 
   return {
     plot,
-    paths: (points[0]?.values ?? []).map(
-      (_, seriesIndex) => buildPath(positions.map(({ x, ys }) => [x, ys[seriesIndex] ?? 0])) ?? '',
-    ),
+    paths: (points[0]?.values ?? []).map((_, seriesIndex) => buildLinePath(positions, seriesIndex)),
     positions,
     showsDots: positions.length <= 3 || drawnWidth / (positions.length - 1) >= MIN_DOT_SPACING,
     bands: buildBands(positions, plot, scaleY),
@@ -140,6 +146,6 @@ export function buildChartGeometry<Point extends ChartPoint>(
       width,
     ),
     valueTicks,
-    timeTicks: endMs > startMs ? buildTimeTicks(scaleX, width) : [],
+    timeTicks: endMs > startMs ? buildTimeTicks(timeScale, width) : [],
   };
 }

@@ -1,11 +1,10 @@
-import type { ScaleLinear } from 'd3-scale';
-
 import type { ChartPoint } from '@/domain/charts/chartPoint';
 import { DAY_MS } from '@/domain/time/durations';
 import { addDays, buildLocalDate, toLocalDate, type LocalDate } from '@/domain/time/localDate';
 import { toInstant } from '@/domain/time/wallClock';
 
 import { formatDatePattern } from '../formatDate';
+import type { LinearScale } from './linearScale';
 
 export interface AxisTick {
   coordinate: number;
@@ -13,10 +12,6 @@ export interface AxisTick {
   /** False for a tick at the edge of a range band, which needs no line. */
   hasGridLine: boolean;
 }
-
-type Scale = ScaleLinear<number, number>;
-
-export const VALUE_TICK_COUNT = 4;
 
 const AVERAGE_CHARACTER_WIDTH = 6.6;
 const MIN_TIME_TICK_SPACING = 48;
@@ -30,10 +25,11 @@ export function estimateTextWidth(text: string): number {
   return text.length * AVERAGE_CHARACTER_WIDTH;
 }
 
-/** The bounds of the latest reference range, then round values outside that range. */
+/** The bounds of the latest reference range, then the `roundValues` outside that range. */
 export function buildValueTicks(
   points: readonly ChartPoint[],
-  scaleY: Scale,
+  roundValues: readonly number[],
+  scaleY: (value: number) => number,
   formatValue: (value: number) => string,
 ): AxisTick[] {
   const bounds = points.findLast((point) => point.bounds)?.bounds;
@@ -42,12 +38,9 @@ export function buildValueTicks(
     boundValues.length === 2 &&
     value >= Math.min(...boundValues) &&
     value <= Math.max(...boundValues);
-  const roundValues = scaleY
-    .ticks(bounds ? 2 : VALUE_TICK_COUNT)
-    .filter((value) => !isInsideRange(value));
 
   const ticks: AxisTick[] = [];
-  for (const value of [...boundValues, ...roundValues]) {
+  for (const value of [...boundValues, ...roundValues.filter((value) => !isInsideRange(value))]) {
     const tick = { coordinate: scaleY(value), label: formatValue(value), hasGridLine: !bounds };
     const isDistinct = ticks.every(
       ({ coordinate, label }) =>
@@ -79,8 +72,11 @@ function listMonthTicks(startDate: LocalDate, endDate: LocalDate, monthStep: num
 }
 
 /** Days, months or years, whichever is the finest whose labels do not touch. */
-export function buildTimeTicks(scaleX: Scale, chartWidth: number): AxisTick[] {
-  const [startMs = 0, endMs = 0] = scaleX.domain();
+export function buildTimeTicks(
+  { domain, toCoordinate: scaleX }: LinearScale,
+  chartWidth: number,
+): AxisTick[] {
+  const [startMs, endMs] = domain;
   const startDate = toLocalDate(new Date(startMs));
   const endDate = toLocalDate(new Date(endMs));
   const minStepDays = MIN_TIME_TICK_SPACING / (scaleX(DAY_MS) - scaleX(0));

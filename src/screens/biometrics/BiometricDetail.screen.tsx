@@ -6,6 +6,7 @@ import { twMerge } from 'tailwind-merge';
 
 import { Button } from '@/components/Button';
 import { DoseMarkerSection } from '@/components/charts/DoseMarkerSection';
+import { useEdgeOnlyBackSwipe } from '@/components/charts/useEdgeOnlyBackSwipe';
 import { EmptyState } from '@/components/EmptyState';
 import { useOpenSheet } from '@/components/overlays/SheetHost';
 import { QueryContent } from '@/components/QueryContent';
@@ -25,6 +26,7 @@ const PAGE_SIZE = 50;
 export function BiometricDetailScreen({ route }: ScreenProps<'BiometricDetail'>) {
   const { type } = route.params;
   const openSheet = useOpenSheet();
+  useEdgeOnlyBackSwipe();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useListLatestBiometricsQuery({ type, limit });
   const entries = query.data ?? [];

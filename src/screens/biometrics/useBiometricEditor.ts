@@ -1,6 +1,6 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 
+import { createResolver } from '@/components/form/createResolver';
 import { useDialogs } from '@/components/overlays/DialogProvider';
 import { useSheet } from '@/components/overlays/SheetHost';
 import { useToasts } from '@/components/overlays/ToastProvider';
@@ -70,7 +70,7 @@ export function useBiometricEditor(biometric: Biometric | undefined, initialType
 
   const getDefaultUnit = (type: BiometricType) => (type === 'glucose' ? glucoseUnit : weightUnit);
   const form = useForm({
-    resolver: standardSchemaResolver(createBiometricFormSchema(decimalSeparator)),
+    resolver: createResolver(createBiometricFormSchema(decimalSeparator)),
     defaultValues: {
       type: initialType,
       value: '',

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useFeatureAccess } from '@/components/billing/useFeatureAccess';
 import { Button } from '@/components/Button';
 import { DoseMarkerSection } from '@/components/charts/DoseMarkerSection';
+import { useEdgeOnlyBackSwipe } from '@/components/charts/useEdgeOnlyBackSwipe';
 import { EmptyState } from '@/components/EmptyState';
 import { ListSection } from '@/components/list/ListSection';
 import { useOpenSheet } from '@/components/overlays/SheetHost';
@@ -50,6 +51,7 @@ export function LabMarkerScreen({ route, navigation }: ScreenProps<'LabMarker'>)
   const query = useGetMarkerDetailQuery({ qualifiedName, resultLimit });
   const { requireAccess } = useFeatureAccess();
   const openSheet = useOpenSheet();
+  useEdgeOnlyBackSwipe();
   const marker = query.data;
   const editAction = marker?.results.length
     ? {

@@ -5,6 +5,7 @@ import { LockedArea } from '@/components/billing/LockedArea';
 import { LockedNotice } from '@/components/billing/LockedNotice';
 import { useFeatureAccess } from '@/components/billing/useFeatureAccess';
 import { Button } from '@/components/Button';
+import { useEdgeOnlyBackSwipe } from '@/components/charts/useEdgeOnlyBackSwipe';
 import { EmptyState } from '@/components/EmptyState';
 import { useOpenSheet } from '@/components/overlays/SheetHost';
 import { QueryContent } from '@/components/QueryContent';
@@ -25,6 +26,7 @@ export function LabsScreen() {
   const query = useListLatestMarkersQuery();
   const { isAllowed, requireAccess } = useFeatureAccess();
   const openSheet = useOpenSheet();
+  useEdgeOnlyBackSwipe();
   const [view, setView] = useState<'markers' | 'reports'>('markers');
   const isPaid = isAllowed('labs');
   const addButton = (

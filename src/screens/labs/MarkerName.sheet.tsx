@@ -1,8 +1,8 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import Merge from 'lucide-react-native/icons/merge';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
+import { createResolver } from '@/components/form/createResolver';
 import { FormTextField } from '@/components/form/FormTextField';
 import { ListRow } from '@/components/list/ListRow';
 import { ListSection } from '@/components/list/ListSection';
@@ -43,7 +43,7 @@ export function MarkerNameSheet({
       .map((entry) => [entry.name, entry]),
   );
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: standardSchemaResolver(markerNameFormSchema),
+    resolver: createResolver(markerNameFormSchema),
     defaultValues: { displayName: marker.displayName },
   });
 

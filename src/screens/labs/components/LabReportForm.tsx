@@ -1,10 +1,10 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, type ReactNode } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 
 import { useFeatureAccess } from '@/components/billing/useFeatureAccess';
 import { Button } from '@/components/Button';
+import { createResolver } from '@/components/form/createResolver';
 import { FieldError } from '@/components/form/FieldError';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { useToasts } from '@/components/overlays/ToastProvider';
@@ -55,7 +55,7 @@ export function LabReportForm({
   const { requireAccess } = useFeatureAccess();
   const { showToast } = useToasts();
   const { control, clearErrors, formState, getValues, handleSubmit, setError, setValue } = useForm({
-    resolver: standardSchemaResolver(createLabReportFormSchema(today, localeSeparator)),
+    resolver: createResolver(createLabReportFormSchema(today, localeSeparator)),
     defaultValues: initialValues,
   });
   const { fields, append, insert, remove } = useFieldArray({ control, name: 'rows' });
@@ -98,7 +98,6 @@ export function LabReportForm({
 
   const footerError =
     errors.root?.message ??
-    errors.rows?.root?.message ??
     errors.rows?.message ??
     errors.decimalSeparator?.message ??
     (Object.keys(errors).length > 0 ? 'Check the marked fields above.' : undefined);
