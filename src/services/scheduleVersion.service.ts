@@ -2,9 +2,9 @@ import { selectCompoundVersions } from '@/db/queries/schedule.queries';
 import { deleteRecord, insertRecord, updateRecord } from '@/db/records';
 import { toScheduleVersionRow } from '@/db/scheduleVersionRow';
 import { scheduleVersions } from '@/db/schema/scheduleVersions';
-import { isSameDefinition, toStep, type ScheduleStep } from '@/domain/schedule/carryEdit';
+import { isSameDefinition, type ScheduleStep } from '@/domain/schedule/carryEdit';
 import type { ScheduleVersion } from '@/domain/schedule/scheduleVersion';
-import { getCurrentVersion, getVersionInForce, listPlannedSteps } from '@/domain/schedule/timeline';
+import { getCurrentVersion, getVersionInForce, OPEN_PAUSE_END } from '@/domain/schedule/timeline';
 import { toLocalDate, type LocalDate } from '@/domain/time/localDate';
 
 import type { ServiceContext } from './context';
@@ -12,52 +12,54 @@ import type { ServiceContext } from './context';
 // The writes that the schedule and compound services share. Callers check the rules and open the
 // transaction.
 
-/** A new version must outrank the saved ones of its date, even when the clock is behind them. */
+/** The present instant, or one just after all of `versions` when the clock is behind them. */
 function getNextValidFrom({ clock }: ServiceContext, versions: readonly ScheduleVersion[]) {
   const savedTimesMs = versions.map(({ validFrom }) => Date.parse(validFrom) + 1);
   return new Date(Math.max(clock.getNow().getTime(), ...savedTimesMs)).toISOString();
 }
 
+/** Inserts `version`, and sets `validTo` on the one in force on its date. */
+function insertVersion(context: ServiceContext, version: ScheduleVersion): void {
+  const versions = selectCompoundVersions(context.db, version.compoundId);
+  const inForce = getVersionInForce(versions, version.effectiveDate);
+  // The timeline can represent a pause by a version that it suspends, which has another id.
+  const replaced = versions.findLast(({ id, isPaused, validFrom }) =>
+    inForce?.isPaused ? isPaused && validFrom === inForce.validFrom : id === inForce?.id,
+  );
+  if (replaced && (replaced.validTo === null || replaced.validTo === OPEN_PAUSE_END)) {
+    updateRecord(context, scheduleVersions, replaced.id, { validTo: version.validFrom });
+  }
+  insertRecord(context, scheduleVersions, toScheduleVersionRow(version));
+}
+
 /**
- * Adds a version for each step, all with one `validFrom`, and closes the versions that they replace.
+ * Adds a running version for each step, all with one `validFrom`, which ends a pause in force.
  * `steps` are in date order. A step whose date already has an equal version adds nothing.
  */
 export function writeVersions(
   context: ServiceContext,
   compoundId: string,
   steps: readonly ScheduleStep[],
-  { isPaused = false } = {},
 ): void {
   const versions = selectCompoundVersions(context.db, compoundId);
   const dates = steps.map(({ effectiveDate }) => effectiveDate);
-  const sameDateVersions = versions.filter(({ effectiveDate }) => dates.includes(effectiveDate));
-  const validFrom = getNextValidFrom(context, sameDateVersions);
+  const outrankedVersions = versions.filter(
+    ({ effectiveDate, validTo }) => dates.includes(effectiveDate) || validTo === OPEN_PAUSE_END,
+  );
+  const validFrom = getNextValidFrom(context, outrankedVersions);
   for (const { effectiveDate, definition } of steps) {
-    const replaced = getVersionInForce(versions, effectiveDate);
+    const inForce = getVersionInForce(versions, effectiveDate);
     const isUnchanged =
-      replaced?.effectiveDate === effectiveDate &&
-      replaced.isPaused === isPaused &&
-      isSameDefinition(replaced, definition);
+      inForce?.effectiveDate === effectiveDate &&
+      !inForce.isPaused &&
+      isSameDefinition(inForce, definition);
     if (isUnchanged) continue;
-    if (replaced?.validTo === null) {
-      updateRecord(context, scheduleVersions, replaced.id, { validTo: validFrom });
-    }
-    const id = context.createId();
-    const version = {
-      ...definition,
-      id,
-      compoundId,
-      isPaused,
-      effectiveDate,
-      validFrom,
-      validTo: null,
-    };
-    versions.push(version);
-    insertRecord(context, scheduleVersions, toScheduleVersionRow(version));
+    const state = { isPaused: false, effectiveDate, validFrom, validTo: null };
+    insertVersion(context, { ...definition, ...state, id: context.createId(), compoundId });
   }
 }
 
-/** Deletes every version of `effectiveDates`, and reopens the version that is then the last. */
+/** Deletes every version of `effectiveDates`, and reopens the running version that is then the last. */
 export function deleteVersions(
   context: ServiceContext,
   compoundId: string,
@@ -71,7 +73,7 @@ export function deleteVersions(
       lastKeptVersion = version;
     }
   }
-  if (lastKeptVersion?.validTo) {
+  if (lastKeptVersion?.validTo && !lastKeptVersion.isPaused) {
     updateRecord(context, scheduleVersions, lastKeptVersion.id, { validTo: null });
   }
 }
@@ -82,6 +84,12 @@ export function writePause(context: ServiceContext, compoundId: string): void {
   const versions = selectCompoundVersions(context.db, compoundId);
   const current = getCurrentVersion(versions, today);
   if (!current || current.isPaused) return;
-  const steps = [{ ...current, effectiveDate: today }, ...listPlannedSteps(versions, today)];
-  writeVersions(context, compoundId, steps.map(toStep), { isPaused: true });
+  insertVersion(context, {
+    ...current,
+    id: context.createId(),
+    isPaused: true,
+    effectiveDate: today,
+    validFrom: getNextValidFrom(context, versions),
+    validTo: OPEN_PAUSE_END,
+  });
 }

@@ -10,6 +10,7 @@ import {
 } from '@/services/schedule.service';
 
 import { createTestContext, type TestContext } from '../support/createTestContext';
+import { importFile, joinLines } from '../support/importFile';
 import {
   buildDefinition,
   seedCompound,
@@ -199,6 +200,15 @@ describe('planned steps', () => {
       expect(() => save(MONDAYS)).toThrow(/is paused/);
     });
   });
+});
+
+it('keeps a running schedule when an import ends in an older pause', async () => {
+  save({});
+  setDate('2027-01-05');
+  const header = 'compound,unit,type,dose,slots,start_date,paused';
+  await importFile(context, joinLines(header, 'Semaglutide,mg,daily,1,morning,2026-06-01,yes'));
+  expect(listVersions()).toHaveLength(2);
+  expect(listDoses('2027-01-05', '2027-01-05')).toEqual(['01-05 1']);
 });
 
 describe('tier rules', () => {

@@ -2,7 +2,7 @@ import { and, eq, getTableColumns, gte, lte, sql } from 'drizzle-orm';
 
 import { groupBy } from '@/domain/groupBy';
 import type { ScheduleVersion } from '@/domain/schedule/scheduleVersion';
-import type { LocalDate } from '@/domain/time/localDate';
+import { addDays, type LocalDate } from '@/domain/time/localDate';
 
 import type { Database } from '../database';
 import { toScheduleVersion } from '../scheduleVersionRow';
@@ -29,16 +29,22 @@ interface VersionFilter {
 
 /**
  * The versions that decide the days from `startDate` on, by compound id. They begin with the one in
- * force on the day before, and include superseded ones. Older versions are never read.
+ * force on the day before, and include superseded ones. While a pause can still suspend one of
+ * them, they begin no later than the compound's first pause.
  */
 export function selectVersionsByCompound(
   db: Database,
   { startDate, endDate, compoundId }: VersionFilter,
 ): Map<string, ScheduleVersion[]> {
-  const firstEffectiveDate = sql`coalesce((
+  const inForceDate = sql`coalesce((
     select max(earlier.effective_date) from ${scheduleVersions} as earlier
     where earlier.compound_id = ${compounds.id} and earlier.effective_date < ${startDate}
   ), '')`;
+  // `valid_to` is in UTC, so its date can be one day before the local date of resuming.
+  const firstPauseDate = sql`coalesce((
+    select case when max(pause.valid_to) >= ${addDays(startDate, -1)} then min(pause.effective_date) end
+    from ${scheduleVersions} as pause where pause.compound_id = ${compounds.id} and pause.is_paused
+  ), ${startDate})`;
   const rows = db
     .select(getTableColumns(scheduleVersions))
     .from(compounds)
@@ -48,7 +54,7 @@ export function selectVersionsByCompound(
       and(
         compoundId === undefined ? undefined : eq(compounds.id, compoundId),
         eq(scheduleVersions.compoundId, compounds.id),
-        gte(scheduleVersions.effectiveDate, firstEffectiveDate),
+        gte(scheduleVersions.effectiveDate, sql`min(${inForceDate}, ${firstPauseDate})`),
         endDate === undefined ? undefined : lte(scheduleVersions.effectiveDate, endDate),
       ),
     )

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { SCHEDULE_TYPES, type SlotsByWeekday } from '@/domain/schedule/scheduleVersion';
@@ -37,5 +38,8 @@ export const scheduleVersions = sqliteTable(
       table.effectiveDate,
       table.validFrom,
     ),
+    index('schedule_pauses_by_compound')
+      .on(table.compoundId, table.validTo, table.effectiveDate)
+      .where(sql`is_paused`),
   ],
 );

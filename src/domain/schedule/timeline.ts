@@ -1,6 +1,10 @@
 import { compareText } from '../compareText';
 import { addDays, type LocalDate } from '../time/localDate';
+import type { IsoInstant } from '../time/wallClock';
 import type { ScheduleVersion } from './scheduleVersion';
+
+/** The `validTo` of a pause until it is resumed, so that it also suspends versions saved later. */
+export const OPEN_PAUSE_END: IsoInstant = '9999-12-31T23:59:59.999Z';
 
 /** `id` breaks ties, so that every device picks the same version after a sync. */
 function compareVersions(left: ScheduleVersion, right: ScheduleVersion): number {
@@ -11,14 +15,43 @@ function compareVersions(left: ScheduleVersion, right: ScheduleVersion): number 
   );
 }
 
-/** One compound's versions in date order, keeping the last one saved for each `effectiveDate`. */
-export function buildTimeline(versions: readonly ScheduleVersion[]): ScheduleVersion[] {
-  return [...versions]
-    .sort(compareVersions)
-    .filter((version, index, sorted) => version.effectiveDate !== sorted[index + 1]?.effectiveDate);
+/** Two devices can each save a pause. Resuming either one ends both. */
+function resolvePauseEnd(pause: ScheduleVersion, versions: readonly ScheduleVersion[]) {
+  if (pause.validTo !== OPEN_PAUSE_END) return pause.validTo;
+  const pauseEnds = versions.flatMap(({ isPaused, validTo }) =>
+    isPaused && validTo !== null && validTo > pause.validFrom ? validTo : [],
+  );
+  return pauseEnds.sort()[0] ?? OPEN_PAUSE_END;
 }
 
-/** The result can be paused or past its end date. `validTo` has no part in the choice. */
+/**
+ * A pause suspends the versions that follow it, up to the first one saved at or after its `validTo`
+ * (its `validFrom` when that is null). A suspended version takes both instants of its pause.
+ */
+function applyPauses(sortedVersions: readonly ScheduleVersion[]): ScheduleVersion[] {
+  let pause: ScheduleVersion | undefined;
+  return sortedVersions.map((version) => {
+    if (pause && version.validFrom < (pause.validTo ?? pause.validFrom)) {
+      return { ...version, isPaused: true, validFrom: pause.validFrom, validTo: pause.validTo };
+    }
+    pause = version.isPaused
+      ? { ...version, validTo: resolvePauseEnd(version, sortedVersions) }
+      : undefined;
+    return pause ?? version;
+  });
+}
+
+/**
+ * One compound's versions in date order, keeping the last one saved for each `effectiveDate`.
+ * A version that a pause suspends is returned with `isPaused` set.
+ */
+export function buildTimeline(versions: readonly ScheduleVersion[]): ScheduleVersion[] {
+  return applyPauses([...versions].sort(compareVersions)).filter(
+    (version, index, sorted) => version.effectiveDate !== sorted[index + 1]?.effectiveDate,
+  );
+}
+
+/** The result can be paused or past its end date. */
 export function getVersionInForce(
   versions: readonly ScheduleVersion[],
   date: LocalDate,
@@ -49,7 +82,7 @@ export interface Pause {
   suspendedSteps: ScheduleVersion[];
 }
 
-/** Pausing saves a paused copy of the current version and of each step, all with one `validFrom`. */
+/** In a timeline, a pause and the steps that it suspends share one `validFrom`. */
 export function findPause(
   versions: readonly ScheduleVersion[],
   date: LocalDate,

@@ -82,6 +82,21 @@ describe('expandSchedule', () => {
   });
 });
 
+describe('expandSchedule with a pause on 6 January', () => {
+  const pause = buildVersion({ effectiveDate: '2027-01-06', isPaused: true });
+  const resumed = buildVersion({ effectiveDate: '2027-01-09' });
+  const step = buildVersion({ effectiveDate: '2027-01-08', validFrom: buildVersion().validFrom });
+
+  it('suspends a step that was saved before the pause', () => {
+    expect(listDates([buildVersion(), step, pause], '2027-01-05', '2027-01-10')).toEqual(['01-05']);
+  });
+
+  it.each([null, resumed.validFrom])('resumes at a later save when validTo is %s', (validTo) => {
+    const versions = [step, { ...pause, validTo }, resumed];
+    expect(listDates(versions, '2027-01-06', '2027-01-10')).toEqual(['01-09', '01-10']);
+  });
+});
+
 describe('findNextDose', () => {
   it('finds a dose a year away', () => {
     const version = buildVersion({ type: 'everyN', everyN: 365 });

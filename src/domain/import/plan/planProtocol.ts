@@ -16,15 +16,16 @@ function isSameVersion({ version: left }: ProtocolRow, { version: right }: Proto
 
 /**
  * `findPause` takes paused versions with one `validFrom` for one pause, so each run of consecutive
- * paused versions gets its own, a millisecond apart. Returns `validFrom` by version id.
+ * paused versions gets its own, a millisecond apart. They count from the epoch, because a pause
+ * suspends the stored versions that were saved before it. Returns `validFrom` by version id.
  */
 function separatePauses(versions: readonly ScheduleVersion[]): Map<string, IsoInstant> {
   const validFromById = new Map<string, IsoInstant>();
   for (const compoundVersions of groupBy(versions, ({ compoundId }) => compoundId).values()) {
     let runIndex = 0;
-    for (const { id, isPaused, validFrom } of buildTimeline(compoundVersions).reverse()) {
+    for (const { id, isPaused } of buildTimeline(compoundVersions).reverse()) {
       if (!isPaused) runIndex += 1;
-      else validFromById.set(id, new Date(Date.parse(validFrom) - runIndex).toISOString());
+      else validFromById.set(id, new Date(runIndex).toISOString());
     }
   }
   return validFromById;
