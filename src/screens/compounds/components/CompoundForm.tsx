@@ -1,8 +1,8 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
+import { createResolver } from '@/components/form/createResolver';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { Notice } from '@/components/Notice';
@@ -45,7 +45,7 @@ export function CompoundForm({ title, compounds, detail }: CompoundFormProps) {
   const compound = detail?.compound;
 
   const { control, formState, handleSubmit, setError } = useForm({
-    resolver: standardSchemaResolver(createCompoundFormSchema(decimalSeparator)),
+    resolver: createResolver(createCompoundFormSchema(decimalSeparator)),
     defaultValues: {
       name: compound?.name ?? '',
       defaultDoseMicros: compound ? formatAmountInput(compound.defaultDoseMicros) : '',

@@ -1,7 +1,7 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMemo } from 'react';
 import { useForm, useFormContext, useWatch } from 'react-hook-form';
 
+import { createResolver } from '@/components/form/createResolver';
 import {
   createScheduleFormSchema,
   type ScheduleFormOutput,
@@ -14,7 +14,7 @@ export function useScheduleForm(defaultValues: ScheduleFormValues) {
   const schema = useMemo(() => createScheduleFormSchema(decimalSeparator), [decimalSeparator]);
   const form = useForm<ScheduleFormValues, unknown, ScheduleFormOutput>({
     defaultValues,
-    resolver: standardSchemaResolver(schema),
+    resolver: createResolver(schema),
     mode: 'onTouched',
   });
   // `useWatch` types every field as optional, although each has a default.
