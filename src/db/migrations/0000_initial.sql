@@ -184,6 +184,7 @@ CREATE TABLE `schedule_versions` (
 );
 --> statement-breakpoint
 CREATE INDEX `schedule_versions_by_compound` ON `schedule_versions` (`compound_id`,`effective_date`,`valid_from`);--> statement-breakpoint
+CREATE INDEX `schedule_pauses_by_compound` ON `schedule_versions` (`compound_id`,`valid_to`,`effective_date`) WHERE is_paused;--> statement-breakpoint
 CREATE TABLE `sites` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
