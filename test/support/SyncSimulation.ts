@@ -28,7 +28,8 @@ import { seedVial } from './stockBuilders';
 import { TEST_DIRECTORY } from './syncDevices';
 
 const DEVICE_COUNT = 3;
-const SHARED_LOG_ID = 'imported-on-every-device';
+/** Every device starts with its own version of these logs, as after importing similar files. */
+const SHARED_LOG_IDS = ['shared-log-1', 'shared-log-2', 'shared-log-3'];
 const MAX_CLOCK_SKEW_MS = 6 * HOUR_MS;
 
 /** `bytes` is null for a deletion. */
@@ -114,6 +115,10 @@ export class SyncSimulation {
     return items[this.getInteger(items.length)];
   }
 
+  private pickAmountMicros(): number {
+    return (1 + this.getInteger(20)) * 100_000;
+  }
+
   private pickId({ db }: TestContext, tableName: RecordTableName): string | undefined {
     return this.pick(selectAllRecords(db, getRecordTable(tableName)))?.id;
   }
@@ -133,8 +138,11 @@ export class SyncSimulation {
     const compound = seedCompound(device, { name: this.pick(['Semaglutide', 'Testosterone']) });
     seedVial(device, compound.id, 20);
     await connectSync(device, { directory: TEST_DIRECTORY });
-    const { log } = logDose(device, { compoundId: compound.id, id: SHARED_LOG_ID });
-    this.recordLogWrite(device, log.id, log.amountMicros);
+    for (const id of SHARED_LOG_IDS) {
+      const amountMicros = this.pickAmountMicros();
+      logDose(device, { compoundId: compound.id, id, amountMicros });
+      this.recordLogWrite(device, id, amountMicros);
+    }
     this.devices.push(device);
   }
 
@@ -147,13 +155,9 @@ export class SyncSimulation {
   }
 
   private changeLogs(device: TestContext): void {
-    // The log that all devices start with is picked often, so that edits conflict.
-    const storedId = this.pickId(device, 'dose_logs');
-    const hasSharedLog =
-      selectUpdatedAt(device.db, getRecordTable('dose_logs'), [SHARED_LOG_ID]).size > 0;
-    const id = hasSharedLog && this.getInteger(2) === 0 ? SHARED_LOG_ID : storedId;
+    const id = this.pickId(device, 'dose_logs');
     const deletedLog = this.deletedLogs.get(device);
-    const amountMicros = (1 + this.getInteger(20)) * 100_000;
+    const amountMicros = this.pickAmountMicros();
     const roll = this.getInteger(10);
     if (id && roll < 2) {
       this.deletedLogs.set(device, deleteDoseLog(device, id));
@@ -181,7 +185,7 @@ export class SyncSimulation {
     const compoundId = this.pick(selectCompounds(device.db))?.id as string;
     const reportId = this.pickId(device, 'lab_reports');
     const text = device.createId();
-    const definition = buildDefinition({ doseMicros: (1 + this.getInteger(9)) * 100_000 });
+    const definition = buildDefinition({ doseMicros: this.pickAmountMicros() });
     const reportChanges = [
       (id: string) => seedLabMarker(device, id),
       (id: string) => updateRecord(device, labReports, id, { labName: text }),
