@@ -33,6 +33,8 @@ function configureAppStore(context: ServiceContext) {
       })
         .prepend(listenerMiddleware.middleware)
         .concat(api.middleware),
+    // Notifies subscribers in a microtask. The default waits for a frame, which delays every log.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
   return { store: Object.assign(store, { context }), listenerMiddleware };
 }
