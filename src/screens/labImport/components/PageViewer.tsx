@@ -26,6 +26,7 @@ export function PageViewer({ pages }: { pages: ViewablePage[] }) {
     <Card className="flex-1 gap-0 overflow-hidden p-0">
       <ScrollView
         key={pageIndex}
+        nestedScrollEnabled
         tabIndex={0}
         className="flex-1"
         onLayout={(event) => setFrameWidth(event.nativeEvent.layout.width)}
