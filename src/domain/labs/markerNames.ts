@@ -56,7 +56,7 @@ export type MarkerResolver = (qualifiedName: string) => MarkerIdentity;
  */
 export function createMarkerResolver(
   aliases: readonly LabMarkerAlias[],
-  results: readonly NamedResult[] = [],
+  results: readonly NamedResult[],
 ): MarkerResolver {
   const displayNamesByKey = new Map(
     aliases.map(({ printedName, displayName }) => [getMarkerKey(printedName), displayName]),

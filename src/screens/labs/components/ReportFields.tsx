@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/form/FormTextField';
 import { PickerField } from '@/components/form/PickerField';
 import { usePickers } from '@/components/overlays/usePickers';
-import { formatDatePattern } from '@/lib/formatDate';
+import { formatFullDate } from '@/lib/formatFullDate';
 import { useFormatter, useTodayDate } from '@/store/hooks';
 
 import type { LabFormControl } from './labFormControl';
@@ -42,7 +42,7 @@ export function ReportFields({ control }: { control: LabFormControl }) {
       <View className="flex-row gap-2">
         <PickerField
           label="Collection date"
-          value={date.value ? formatDatePattern(date.value, 'd MMM yyyy') : 'Choose'}
+          value={date.value ? formatFullDate(date.value) : 'Choose'}
           errorMessage={dateState.error?.message}
           onPress={chooseDate}
           className="flex-1"

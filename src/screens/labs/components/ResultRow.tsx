@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useColor } from '@/components/useColor';
-import { formatDatePattern } from '@/lib/formatDate';
+import { formatFullDate } from '@/lib/formatFullDate';
 import { describePrintedRange, formatElapsedTime, formatLabResult } from '@/lib/formatLab';
 import { joinDetails } from '@/lib/formatText';
 import type { MarkerDetail, PrecedingDose } from '@/services/labMarkers.service';
@@ -41,9 +41,7 @@ export function ResultRow({ result }: { result: MarkerDetail['results'][number] 
           </Text>
           <FlagBadge flag={result.flag} />
         </View>
-        <Text variant="secondary">
-          {joinDetails(formatDatePattern(result.date, 'd MMM yyyy'), result.labName)}
-        </Text>
+        <Text variant="secondary">{joinDetails(formatFullDate(result.date), result.labName)}</Text>
         <Text variant="secondary">{describePrintedRange(result, result.decimalSeparator)}</Text>
       </View>
       {result.precedingDoses.length > 0 && (
