@@ -94,10 +94,21 @@ const scenes: Scene[] = [
     prepare: (page) => configureNotifications(page, { areExactAlarmsAllowed: false }),
   },
   {
+    name: 'today-scheduling-failed',
+    data: 'stack',
+    prepare: (page) =>
+      page.evaluate(() => {
+        const { notifications } = vialnoteDev.adapters;
+        notifications.dropPendingRequests();
+        notifications.scheduleError = new Error('alarm limit reached');
+        vialnoteDev.refreshQueries();
+      }),
+  },
+  {
     name: 'reminder-settings',
     data: 'stack',
     isMain: true,
-    height: 960,
+    height: 1020,
     prepare: (page) => navigateTo(page, 'ReminderSettings'),
   },
 ];

@@ -49,9 +49,9 @@ export function describeWait(dose: ScheduledDose, now: Date, formatter: Formatte
   if (dose.date !== toLocalDate(now)) {
     return joinDetails(dueTime, formatter.formatTimeOfInstant(dueAt));
   }
-  // No-break spaces keep the phrase on one line.
-  const wait = formatWait(dueAt.getTime() - now.getTime()).replaceAll(' ', '\u00a0');
-  return joinDetails(dueTime, wait);
+  const wait = formatWait(dueAt.getTime() - now.getTime());
+  // No-break spaces keep each phrase on one line.
+  return joinDetails(...[dueTime, wait].map((phrase) => phrase.replaceAll(' ', '\u00a0')));
 }
 
 /** "50 mg · 8:04 AM · Left thigh", or "Skipped". */

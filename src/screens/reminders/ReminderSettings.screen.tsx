@@ -58,7 +58,10 @@ export function ReminderSettingsScreen() {
       </ListSection>
       {areRemindersEnabled && (
         <>
-          <ListSection title="Notifications">
+          <ListSection
+            title="Notifications"
+            footer="A follow-up reminds you once more if a dose is still not logged."
+          >
             <SwitchRow
               title="Show names and amounts"
               description={
@@ -69,12 +72,7 @@ export function ReminderSettingsScreen() {
               isOn={showsNamesInNotifications}
               onChange={(isOn) => savePreferences({ showsNamesInNotifications: isOn })}
             />
-            <PreferenceRow
-              name="followUpMinutes"
-              title="Follow-up"
-              description="Once more, if not logged"
-              options={FOLLOW_UP_OPTIONS}
-            />
+            <PreferenceRow name="followUpMinutes" title="Follow-up" options={FOLLOW_UP_OPTIONS} />
             <PreferenceRow name="snoozeMinutes" title="Snooze length" options={SNOOZE_OPTIONS} />
           </ListSection>
           <ReminderStatusCard />

@@ -32,7 +32,7 @@ export function ReminderStatusCard() {
   return (
     <ListSection
       title="Status"
-      footer="More are set each time you open Vialnote. If they are about to run out, a notification asks you to open it."
+      footer="More are set each time you open Vialnote. A notification warns you before they run out."
     >
       <ListRow title="Next reminder" value={describeNextReminder()} />
       {status?.lastReminderAt ? (

@@ -20,10 +20,13 @@ export function OpenDoseRow({ dose, now }: { dose: CompoundDose; now: Date }) {
   const logOpenDose = useLogOpenDose();
   const { compound, date, slot } = dose;
   const isOverdue = dose.state === 'overdue';
-  const description = joinDetails(
+  const today = toLocalDate(now);
+  const details = [
     formatter.formatAmount(dose.doseMicros, compound.unit),
     describeDueTime(dose, now, formatter),
-  );
+  ];
+  // "Overdue since Monday" does not fit beside the amount.
+  const description = date < today ? details.join('\n') : joinDetails(...details);
   const openSheet = () => openDoseSheet({ type: 'expected', compoundId: compound.id, date, slot });
 
   return (
@@ -38,11 +41,11 @@ export function OpenDoseRow({ dose, now }: { dose: CompoundDose; now: Date }) {
           <CompoundBadge compound={compound} />
         )
       }
-      accessibilityLabel={`${compound.name}, ${description}`}
+      accessibilityLabel={`${compound.name}, ${joinDetails(...details)}`}
       onPress={openSheet}
       onLongPress={openSheet}
       control={
-        date > toLocalDate(now) ? (
+        date > today ? (
           <Button
             label="Log early"
             accessibilityLabel={`Log early, ${compound.name}`}
