@@ -202,6 +202,15 @@ describe('planned steps', () => {
   });
 });
 
+it('keeps a pause through an edit after travel has set the date back', () => {
+  save({});
+  setDate('2027-01-20');
+  pauseSchedule(context, compoundId);
+  setDate('2027-01-19');
+  save({ doseMicros: 2_000_000 });
+  expect(listDoses('2027-01-19', '2027-01-21')).toEqual(['01-19 2']);
+});
+
 it('keeps a running schedule when an import ends in an older pause', async () => {
   save({});
   setDate('2027-01-05');

@@ -64,12 +64,14 @@ export function toStep(version: ScheduleVersion): ScheduleStep {
   return { effectiveDate: version.effectiveDate, definition: toDefinition(version) };
 }
 
-/** The steps after `edit.effectiveDate`, as they stand once `edit` is saved. */
+/** The running steps after `edit.effectiveDate`, as they stand once `edit` is saved. */
 export function listStepsAfterEdit(
   versions: readonly ScheduleVersion[],
   edit: ScheduleStep,
 ): readonly ScheduleStep[] {
   const previous = getVersionInForce(versions, edit.effectiveDate);
-  const steps = listPlannedSteps(versions, edit.effectiveDate).map(toStep);
+  const steps = listPlannedSteps(versions, edit.effectiveDate)
+    .filter(({ isPaused }) => !isPaused)
+    .map(toStep);
   return previous ? carryEdit(previous, edit.definition, steps) : steps;
 }
