@@ -110,6 +110,18 @@ describe('planned steps', () => {
     expect(getTimeline().slice(1)).toMatchObject([{ effectiveDate: '2027-01-18', startDate }]);
   });
 
+  it('asks before a new step replaces the one planned for its date', async () => {
+    const { getTimeline } = await openDetail([MONDAYS, STEP]);
+    await press(/Plan a step/);
+    await typeText('Dose', '7.5');
+    await press(/^Change applies from/);
+    await pickValue('2027-02-01');
+    await press('Save step');
+    expect(await screen.findByText('Replace 5 mg from 1 Feb?')).toBeOnTheScreen();
+    await press('Replace step');
+    expect(getTimeline().map(({ doseMicros }) => doseMicros / 1_000_000)).toEqual([2.5, 7.5]);
+  });
+
   it('removes a step after asking', async () => {
     const { getTimeline } = await openDetail([MONDAYS, STEP]);
     await press('Remove 5 mg from 1 Feb');

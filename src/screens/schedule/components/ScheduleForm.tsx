@@ -5,7 +5,6 @@ import { Button } from '@/components/Button';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { ListSection } from '@/components/list/ListSection';
 import { Notice } from '@/components/Notice';
-import { useDialogs } from '@/components/overlays/DialogProvider';
 import { useToasts } from '@/components/overlays/ToastProvider';
 import { listStepsAfterEdit, type ScheduleStep } from '@/domain/schedule/carryEdit';
 import {
@@ -14,17 +13,15 @@ import {
   type EditorTarget,
 } from '@/domain/schedule/editorDefaults';
 import { toScheduleFormValues } from '@/domain/schedule/scheduleForm';
-import { getVersionInForce } from '@/domain/schedule/timeline';
 import { Page } from '@/layouts/Page.layout';
 import { formatShortDate } from '@/lib/formatDate';
-import { formatList } from '@/lib/formatText';
 import type { CompoundDetail } from '@/services/compoundOverview.service';
 import { getErrorMessage } from '@/store/errors';
 import { useFormatter } from '@/store/hooks';
 import { useSaveScheduleMutation } from '@/store/schedule.api';
 
 import { useScheduleForm } from '../hooks/useScheduleForm';
-import { useScheduleText } from '../hooks/useScheduleText';
+import { useStepConfirmation } from '../hooks/useStepConfirmation';
 import { EffectiveDateSection } from './EffectiveDateSection';
 import { PatternSection } from './PatternSection';
 import { PlannedStepRow } from './PlannedStepRow';
@@ -35,9 +32,8 @@ import { TypePicker } from './TypePicker';
 export function ScheduleForm({ detail, target }: { detail: CompoundDetail; target: EditorTarget }) {
   const { compound, timeline, today, lastTakenLog } = detail;
   const navigation = useNavigation();
-  const { confirm } = useDialogs();
   const { showToast } = useToasts();
-  const { describeStep } = useScheduleText();
+  const confirmSteps = useStepConfirmation(detail, target.stepDate);
   const [saveSchedule, { error, isLoading }] = useSaveScheduleMutation();
 
   const start = getEditorStart(timeline, target, { today, doseMicros: compound.defaultDoseMicros });
@@ -55,21 +51,9 @@ export function ScheduleForm({ detail, target }: { detail: CompoundDetail; targe
     listStepsAfterEdit(timeline, step).filter((later) => later.effectiveDate !== target.stepDate);
   const laterSteps = edit ? listLaterSteps(edit) : [];
 
-  function confirmLaterSteps(step: ScheduleStep) {
-    const steps = listLaterSteps(step);
-    const previousDoseMicros = getVersionInForce(timeline, step.effectiveDate)?.doseMicros;
-    if (steps.length === 0 || previousDoseMicros === step.definition.doseMicros) return true;
-    return confirm({
-      title: 'Keep the planned steps?',
-      message: `After this change, the schedule moves to ${formatList(steps.map((later) => describeStep(later, compound.unit)))}.`,
-      confirmLabel: 'Save and keep them',
-      cancelLabel: 'Keep editing',
-    });
-  }
-
   const submitForm = form.handleSubmit(async (input) => {
     const step = anchorChangedCycle({ ...input, effectiveDate }, saved);
-    if (!(await confirmLaterSteps(step))) return;
+    if (!(await confirmSteps(step, listLaterSteps(step)))) return;
     const { data: version } = await saveSchedule({
       compoundId: compound.id,
       definition: step.definition,
