@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 
 import { navigateTo, openTab, pressButton } from '../support/openApp';
 import type { Scene } from '../support/scene';
+import { seedGlucoseReadings } from '../support/seedReadings';
 
 const LONG_NAME = 'Compounded tirzepatide with glycine and cyanocobalamin 10/5';
 
@@ -138,6 +139,13 @@ export default [
     },
   },
   { name: 'history-empty', prepare: (page) => openTab(page, 'History') },
+  {
+    name: 'history-biometrics-only',
+    async prepare(page) {
+      await seedGlucoseReadings(page, 3, 240);
+      await openTab(page, 'History');
+    },
+  },
   {
     name: 'history-calendar',
     data: 'stack',

@@ -1,4 +1,6 @@
+import { selectCompounds } from '@/db/queries/compound.queries';
 import {
+  hasBiometrics,
   selectDuplicateDoseKeys,
   selectLogPage,
   type LogCursor,
@@ -36,6 +38,12 @@ function toLogEntries({ db }: ServiceContext, logs: readonly DoseLog[]): LogEntr
   const scheduledDates = new Set(logs.flatMap(({ scheduledDate }) => scheduledDate ?? []));
   const duplicateKeys = selectDuplicateDoseKeys(db, [...scheduledDates]);
   return logs.map((log) => toLogEntry(log, duplicateKeys));
+}
+
+/** The compounds that History can filter by, and whether it has nothing at all to show. */
+export function getHistoryOverview({ db }: ServiceContext) {
+  const compounds = selectCompounds(db);
+  return { compounds, isEmpty: compounds.length === 0 && !hasBiometrics(db) };
 }
 
 /** The month's logs and expected doses, by date. */

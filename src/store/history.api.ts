@@ -1,5 +1,6 @@
 import {
   getHistoryMonth,
+  getHistoryOverview,
   getLogPage,
   getRecentAdherence,
   type HistoryFilter,
@@ -12,6 +13,10 @@ const DOSE_STATE_TAGS = ['DoseLog', 'Schedule', 'Preferences', 'Clock'] as const
 
 export const historyApi = api.injectEndpoints({
   endpoints: (build) => ({
+    getHistoryOverview: build.query({
+      queryFn: callService(getHistoryOverview),
+      providesTags: ['Compound', 'Biometric'],
+    }),
     getHistoryMonth: build.query({
       queryFn: callService(getHistoryMonth),
       providesTags: DOSE_STATE_TAGS,
@@ -32,5 +37,9 @@ export const historyApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetHistoryMonthQuery, useGetRecentAdherenceQuery, useListLogPagesInfiniteQuery } =
-  historyApi;
+export const {
+  useGetHistoryOverviewQuery,
+  useGetHistoryMonthQuery,
+  useGetRecentAdherenceQuery,
+  useListLogPagesInfiniteQuery,
+} = historyApi;

@@ -40,6 +40,15 @@ it('leads to a first compound while there is none', async () => {
   expect(await screen.findByLabelText('Default dose')).toBeOnTheScreen();
 });
 
+it('shows biometrics while there is no compound', async () => {
+  await renderApp({
+    seed: (context) =>
+      createBiometric(context, { type: 'note', text: 'Nausea', date: '2027-01-04', time: '06:00' }),
+  });
+  await press('History', 'tab');
+  expect(await screen.findByText(/Nausea/)).toBeOnTheScreen();
+});
+
 it('logs a missed dose on its own day and raises adherence', async () => {
   await openHistory((context) => logMonday(context, '2027-01-04'));
   expect(await screen.findByText('50% taken in the last 30 days')).toBeOnTheScreen();

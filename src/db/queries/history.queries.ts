@@ -5,6 +5,7 @@ import { getDoseKey } from '@/domain/dose/matchDoseLogs';
 import type { LocalDate } from '@/domain/time/localDate';
 
 import type { Database } from '../database';
+import { biometrics } from '../schema/biometrics';
 import { doseLogs } from '../schema/doseLogs';
 
 /** The sort key of the last log of the previous page. */
@@ -64,4 +65,8 @@ export function selectDuplicateDoseKeys(db: Database, dates: LocalDate[]): Set<s
       row.date && row.slot ? [getDoseKey({ ...row, date: row.date, slot: row.slot })] : [],
     ),
   );
+}
+
+export function hasBiometrics(db: Database): boolean {
+  return db.select({ id: biometrics.id }).from(biometrics).limit(1).get() !== undefined;
 }

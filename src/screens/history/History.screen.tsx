@@ -13,8 +13,7 @@ import { Page } from '@/layouts/Page.layout';
 import { describeAdherence } from '@/lib/describeHistory';
 import type { ScreenProps, TabRoutes } from '@/navigation/routes';
 import { useDoseSheet } from '@/screens/doses/useDoseSheet';
-import { useListCompoundsQuery } from '@/store/compound.api';
-import { useGetRecentAdherenceQuery } from '@/store/history.api';
+import { useGetHistoryOverviewQuery, useGetRecentAdherenceQuery } from '@/store/history.api';
 import { useTodayDate } from '@/store/hooks';
 
 import { CalendarView } from './components/CalendarView';
@@ -37,27 +36,25 @@ export function HistoryScreen({ navigation, route }: HistoryScreenProps) {
   const [view, setView] = useState<'calendar' | 'list'>('calendar');
   // Null follows today across midnight.
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
-  const compoundsQuery = useListCompoundsQuery();
-  const compounds = compoundsQuery.data ?? [];
+  const overviewQuery = useGetHistoryOverviewQuery();
+  const { compounds, isEmpty } = overviewQuery.data ?? { compounds: [], isEmpty: true };
   // A restore or a sync can remove the compound that the filter names.
   const compoundId = compounds.find(({ id }) => id === route.params?.compoundId)?.id;
   const { data: adherence } = useGetRecentAdherenceQuery({ compoundId });
   const selectedDate = chosenDate ?? today;
+  const addCompound = () => navigation.navigate('CompoundEditor');
 
-  if (compounds.length === 0) {
+  if (isEmpty) {
     return (
       <Page title="History">
-        <QueryContent query={compoundsQuery}>
+        <QueryContent query={overviewQuery}>
           {() => (
             <EmptyState
               icon={CalendarDays}
               title="No history yet"
               message="Every dose that you log stays here, even after your schedule changes."
             >
-              <Button
-                label="Add a compound"
-                onPress={() => navigation.navigate('CompoundEditor')}
-              />
+              <Button label="Add a compound" onPress={addCompound} />
             </EmptyState>
           )}
         </QueryContent>
@@ -66,7 +63,10 @@ export function HistoryScreen({ navigation, route }: HistoryScreenProps) {
   }
 
   const logDate = view === 'calendar' && selectedDate < today ? selectedDate : undefined;
-  const logDose = () => openDoseSheet({ type: 'manual', compoundId, date: logDate });
+  const logDose = () =>
+    compounds.length === 0
+      ? addCompound()
+      : openDoseSheet({ type: 'manual', compoundId, date: logDate });
   const controls = (
     <>
       <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
