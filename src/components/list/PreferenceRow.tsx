@@ -11,7 +11,6 @@ import { ListRow } from './ListRow';
 interface PreferenceRowProps<Name extends keyof Preferences> {
   name: Name;
   title: string;
-  description?: string;
   icon?: LucideIcon;
   options: readonly ChoiceOption<Preferences[Name]>[];
 }
