@@ -34,12 +34,6 @@ export const messageTextSchema = z
   .min(1, 'Type a message first.')
   .max(MAX_CHAT_MESSAGE_LENGTH, 'A message can have at most 8,000 characters.');
 
-export const conversationTitleSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name.')
-  .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
-
 /** The start of the first message, cut between words. */
 export function buildConversationTitle(firstMessage: string): string {
   const text = firstMessage.replace(/\s+/g, ' ');

@@ -9,14 +9,11 @@ import { selectMemoryItemsOfMessages } from '@/db/queries/memory.queries';
 import { deleteRecord, updateRecord } from '@/db/records';
 import { runInTransaction } from '@/db/runInTransaction';
 import { conversations, messages, suggestionCards } from '@/db/schema/advisor';
-import {
-  conversationTitleSchema,
-  type Message,
-  type MessageFailure,
-} from '@/domain/advisor/conversation';
+import type { Message, MessageFailure } from '@/domain/advisor/conversation';
 import type { MemoryItem } from '@/domain/advisor/memoryItem';
 import { groupBy } from '@/domain/groupBy';
 import { parseInput } from '@/domain/parseInput';
+import { nameSchema } from '@/domain/textFields';
 
 import type { ServiceContext } from '../context';
 import { getCardDetail, type CardDetail } from './card.service';
@@ -80,7 +77,7 @@ export function renameConversation(
   context: ServiceContext,
   { conversationId, title }: { conversationId: string; title: string },
 ): void {
-  const changes = { title: parseInput(conversationTitleSchema, title) };
+  const changes = { title: parseInput(nameSchema, title) };
   updateRecord(context, conversations, conversationId, changes);
 }
 

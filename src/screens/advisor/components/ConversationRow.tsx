@@ -4,16 +4,15 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/list/ListRow';
 import { useDialogs } from '@/components/overlays/DialogProvider';
+import { NameSheet } from '@/components/overlays/NameSheet';
 import { useOpenSheet } from '@/components/overlays/SheetHost';
 import { useToasts } from '@/components/overlays/ToastProvider';
 import { toLocalDate } from '@/domain/time/localDate';
 import { formatRelativeDate } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
 import type { ConversationSummary } from '@/services/advisor/conversation.service';
-import { useDeleteConversationMutation } from '@/store/advisor.api';
+import { useDeleteConversationMutation, useRenameConversationMutation } from '@/store/advisor.api';
 import { useFormatter, useTodayDate } from '@/store/hooks';
-
-import { RenameConversationSheet } from '../RenameConversation.sheet';
 
 const STATUS_LABELS = { streaming: 'Replying…', failed: 'Reply not finished', done: null };
 
@@ -24,9 +23,21 @@ export function ConversationRow({ conversation }: { conversation: ConversationSu
   const openSheet = useOpenSheet();
   const { showError } = useToasts();
   const [deleteConversation] = useDeleteConversationMutation();
+  const [renameConversation] = useRenameConversationMutation();
   const instant = new Date(lastMessageAt);
   const date = formatRelativeDate(toLocalDate(instant), useTodayDate());
   const time = useFormatter().formatTimeOfInstant(instant);
+
+  function openRenameSheet() {
+    return openSheet(
+      <NameSheet
+        title="Rename conversation"
+        submitLabel="Save"
+        initialName={title}
+        onSubmit={(name) => renameConversation({ conversationId: id, title: name })}
+      />,
+    );
+  }
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({
@@ -46,7 +57,7 @@ export function ConversationRow({ conversation }: { conversation: ConversationSu
         { value: 'delete', label: 'Delete', variant: 'dangerText' },
       ],
     });
-    if (choice === 'rename') await openSheet(<RenameConversationSheet id={id} title={title} />);
+    if (choice === 'rename') await openRenameSheet();
     if (choice === 'delete') await confirmDeletion();
   }
 
