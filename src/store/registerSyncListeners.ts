@@ -1,28 +1,14 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import type { AppLifecycle } from '@/platform/appLifecycle';
 import { hasUnsentChanges, isSyncConnected } from '@/services/sync/runSync.service';
 
 import type { StartAppListening } from './createAppStore';
 import { appForegrounded, appLaunched, isDataChangeAction } from './lifecycleActions';
 import { syncApi, syncNow } from './sync.api';
+import { waitWhileActive } from './waitWhileActive';
 
 /** Lets a burst of edits, and an Undo, share one change file. */
 const SEND_DELAY_MS = 3_000;
-
-/** Ends early when the app leaves the foreground, since its timers stop there. */
-function waitWhileActive(appLifecycle: AppLifecycle, durationMs: number): Promise<void> {
-  return new Promise((resolve) => {
-    if (appLifecycle.getState() !== 'active') return resolve();
-    const timer = setTimeout(finish, durationMs);
-    const removeListener = appLifecycle.addListener(finish);
-    function finish() {
-      clearTimeout(timer);
-      removeListener();
-      resolve();
-    }
-  });
-}
 
 export function registerSyncListeners(startListening: StartAppListening): void {
   const { connectSync, requestFullUpload } = syncApi.endpoints;

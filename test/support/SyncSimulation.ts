@@ -83,7 +83,7 @@ export class SyncSimulation {
     const roll = this.getInteger(100);
     if (roll < 35) this.changeLogs(device);
     else if (roll < 55) await this.changeOtherRecords(device);
-    else if (roll < 58) await requestFullUpload(device);
+    else if (roll < 58) await this.replicate(device, () => requestFullUpload(device));
     else if (roll < 64) this.answerOffers(device);
     else {
       this.deliverSomeFiles(device);
@@ -210,12 +210,19 @@ export class SyncSimulation {
   }
 
   private async sync(device: TestContext): Promise<void> {
+    this.deletedLogs.delete(device);
+    await this.replicate(device, async () => {
+      const { problem } = await runSync(device);
+      if (problem && problem.code !== 'unreadableFiles')
+        throw new Error(`sync failed: ${problem.code}`);
+    });
+  }
+
+  /** Queues the files that `operation` creates or deletes for the other devices. */
+  private async replicate(device: TestContext, operation: () => Promise<void>): Promise<void> {
     const { files } = device.syncDirectory;
     const previousKeys = new Set(files.keys());
-    this.deletedLogs.delete(device);
-    const { problem } = await runSync(device);
-    if (problem && problem.code !== 'unreadableFiles')
-      throw new Error(`sync failed: ${problem.code}`);
+    await operation();
 
     const changedKeys = [...new Set([...previousKeys, ...files.keys()])].filter(
       (fileKey) => previousKeys.has(fileKey) !== files.has(fileKey),

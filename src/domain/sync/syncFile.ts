@@ -39,6 +39,12 @@ export function buildSyncFileName({ deviceId, sequence }: SyncFileHeader, nonce:
   return `${deviceId}_${String(sequence).padStart(8, '0')}_${nonce}${SYNC_FILE_EXTENSION}`;
 }
 
+/** False when `fileKey` is opaque. The key can be a URI whose path separators are escaped. */
+export function isRenamedSyncFile(fileKey: string, deviceId: string): boolean {
+  const fileName = fileKey.split(/\/|%2F|%3A/).at(-1) ?? '';
+  return fileName.includes(deviceId) && !/^[\w-]+_\d+_\w{8}\.\w+$/.test(fileName);
+}
+
 /** Layout: signature, version and CRC-32 of the rest; a line of JSON; the payload. */
 export function encodeSyncFile(header: SyncFileHeader, payload: Uint8Array): Uint8Array {
   const body = concatBytes(utf8fromString(`${JSON.stringify(header)}\n`), payload);

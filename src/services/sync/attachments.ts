@@ -1,6 +1,7 @@
 import { selectAttachmentNames } from '@/db/queries/record.queries';
 import { selectKnownFiles, type KnownFile } from '@/db/queries/syncState.queries';
 import { groupBy } from '@/domain/groupBy';
+import { isRenamedSyncFile } from '@/domain/sync/syncFile';
 
 import type { ServiceContext } from '../context';
 import { deleteSyncFile, readSyncFile, writeSyncFile, type SyncSession } from './syncSession';
@@ -29,6 +30,11 @@ async function downloadAttachment(session: SyncSession, name: string, copies: Kn
   session.unreadableFileCount += 1;
 }
 
+/** A cloud client can keep a renamed duplicate, such as a conflicted copy, on one device alone. */
+function isShared({ state }: SyncSession, { fileKey, deviceId }: KnownFile): boolean {
+  return deviceId === state.deviceId || !isRenamedSyncFile(fileKey, deviceId ?? '');
+}
+
 /** Copies each lab original to the side that lacks it, and removes this device's unused ones. */
 export async function syncAttachments(session: SyncSession): Promise<void> {
   const { context, handle } = session;
@@ -40,7 +46,7 @@ export async function syncAttachments(session: SyncSession): Promise<void> {
   for (const name of referencedNames) {
     const copies = copiesByName.get(name);
     const isOnPhone = fileStore.getFileSize(name) !== null;
-    if (isOnPhone && !copies) {
+    if (isOnPhone && !copies?.some((copy) => isShared(session, copy))) {
       const bytes = await fileStore.readFile(name);
       await writeSyncFile(session, { kind: 'attachment', attachmentName: name }, bytes);
     } else if (!isOnPhone && copies) {

@@ -1,4 +1,4 @@
-import { selectSyncState } from '@/db/queries/syncState.queries';
+import { selectKnownFiles, selectSyncState, type KnownFile } from '@/db/queries/syncState.queries';
 import { DAY_MS } from '@/domain/time/durations';
 import { createServiceContext } from '@/services/context';
 import { deleteDoseLog, logDose } from '@/services/dose.service';
@@ -126,6 +126,27 @@ describe('a directory that fails', () => {
 
     expect(readRecords(tablet).dose_logs).toHaveLength(1);
   });
+});
+
+it('uploads an original that is left only as a conflicted copy', async () => {
+  const { files, phone, tablet } = await createSyncPair();
+  await seedLabReport(phone);
+  await syncAll(phone, tablet);
+  const [{ fileKey }] = selectKnownFiles(tablet.db, 'attachment') as [KnownFile];
+  files.set(fileKey.replace('.', ' (conflicted copy).'), files.get(fileKey) as Uint8Array);
+  files.delete(fileKey);
+  await runSync(tablet);
+
+  const authorIds = selectKnownFiles(tablet.db, 'attachment').map(({ deviceId }) => deviceId);
+  expect(authorIds).toContain(getDeviceId(tablet));
+});
+
+it("does not upload an original that another device's file already holds", async () => {
+  const { phone, tablet } = await createSyncPair();
+  await seedLabReport(phone);
+  await syncAll(phone, tablet);
+
+  expect(selectKnownFiles(phone.db, 'attachment')).toHaveLength(1);
 });
 
 describe('compaction', () => {
