@@ -1,5 +1,6 @@
 import { selectCompounds } from '@/db/queries/compound.queries';
 import type { ServiceContext } from '@/services/context';
+import { isFeatureAllowed } from '@/services/entitlement.service';
 
 import type { SampleProfile } from './addSampleProtocols';
 import { insertVialHistory, type VialHistoryOptions } from './insertVialHistory';
@@ -24,8 +25,8 @@ const VIALS_BY_COMPOUND_NAME: Record<string, VialHistoryOptions> = {
 
 /** Stocks the compounds of `addSampleProtocols`: one is low, one ample, and one expires soon. */
 export function addSampleVials(context: ServiceContext, profile: SampleProfile): void {
-  // The weekly user is on the free tier, which has no inventory.
-  if (profile === 'weekly') return;
+  // The weekly user starts on the free tier, which has no inventory.
+  if (profile === 'weekly' && !isFeatureAllowed(context, 'inventory')) return;
   for (const compound of selectCompounds(context.db)) {
     const options = VIALS_BY_COMPOUND_NAME[compound.name];
     if (options) insertVialHistory(context, compound, options);

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { navigateTo, pressButton } from '../support/openApp';
+import { navigateTo, pickValue, pressButton } from '../support/openApp';
 import type { Scene } from '../support/scene';
 
 const openNightDose = (page: Page) => pressButton(page, /^Semaglutide, /);
@@ -41,6 +41,16 @@ export default [
     prepare: async (page) => {
       await pressButton(page, 'Log a dose');
       await pressButton(page, 'Log dose');
+    },
+  },
+  {
+    name: 'dose-sheet-back-dated',
+    data: 'stack',
+    height: 1100,
+    prepare: async (page) => {
+      await pressButton(page, 'Log a dose');
+      await pressButton(page, /^Date/);
+      await pickValue(page, '2026-10-06');
     },
   },
   {

@@ -10,7 +10,7 @@ import { joinDetails } from './formatText';
 
 const VIAL_STATE_LABELS: Record<VialState, string> = {
   active: 'In use',
-  standby: 'Opened',
+  standby: 'Set aside',
   unopened: 'Unopened',
   empty: 'Empty',
   discarded: 'Discarded',
@@ -28,7 +28,7 @@ export function describeVialTurn(vial: Vial, today: LocalDate): string | null {
   if (isExpired(vial, today)) return 'No dose comes from an expired vial unless you choose it.';
   if (vial.state === 'active') return 'Your next dose opens this vial.';
   return vial.state === 'standby'
-    ? 'Set aside while another vial is in use. What is left counts as stock, and is used before any unopened vial.'
+    ? 'Another vial is in use. What is left here counts as stock, and is used before any unopened vial.'
     : 'It opens by itself when a dose needs it, earliest expiry first.';
 }
 
@@ -47,8 +47,7 @@ export function describeVialDates(vial: Vial, today: LocalDate): string {
   return joinDetails(opening, isInStock(vial) && describeExpiry(vial, today));
 }
 
-/** The run-out date, as a sentence. */
-export function describeForecast({ forecast, remainingMicros }: StockSummary, today: LocalDate) {
+function describeRunOut({ forecast, remainingMicros }: StockSummary, today: LocalDate) {
   if (remainingMicros === 0) return 'Nothing usable is left. Add a vial when you have one.';
   switch (forecast.type) {
     case 'unscheduled':
@@ -62,6 +61,18 @@ export function describeForecast({ forecast, remainingMicros }: StockSummary, to
         ? `Last full dose on ${formatMediumDate(forecast.lastDoseDate, today)}.`
         : `Not enough for your next dose, on ${formatMediumDate(forecast.shortfallDate, today)}.`;
   }
+}
+
+/** The run-out date, and whether the forecast draws from a vial past its expiry date. */
+export function describeForecast(summary: StockSummary, today: LocalDate): string {
+  const { forecast, currentVial, expiringVials } = summary;
+  const runOutText = describeRunOut(summary, today);
+  const expiringVial = expiringVials.find(({ id }) => id === currentVial?.id);
+  if (!expiringVial || forecast.type !== 'runsOut' || forecast.doseCount === 0) return runOutText;
+  const expiryText = isExpired(expiringVial, today)
+    ? 'has expired'
+    : 'expires before it is used up';
+  return `${runOutText} This vial ${expiryText}.`;
 }
 
 export function describeStockNotice(notice: StockNotice, unit: DoseUnit, formatter: Formatter) {

@@ -67,6 +67,8 @@ function changeVial(context: ServiceContext, vialId: string, change: (vial: Vial
 export interface AddVialsInput extends VialFields {
   compoundId: string;
   vialCount?: number;
+  /** What is left in the opened vial. Ignored without `openedDate`. */
+  remainingMicros?: number;
 }
 
 /** `openedDate` applies to the first vial, which becomes active. Returns the new ids. */
@@ -84,7 +86,12 @@ export function addVials(context: ServiceContext, input: AddVialsInput): string[
       insertRecord(context, vials, { ...fields, id, compoundId, openedDate, createdAt });
     }
     refreshStock(context, { vialIds });
-    if (fields.openedDate !== null && vialIds[0]) activateVial(context, vialIds[0]);
+    const [vialId] = vialIds;
+    if (fields.openedDate !== null && vialId) {
+      activateVial(context, vialId);
+      const { remainingMicros = fields.totalMicros } = input;
+      if (remainingMicros !== fields.totalMicros) correctVial(context, { vialId, remainingMicros });
+    }
     return vialIds;
   });
 }

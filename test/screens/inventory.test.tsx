@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getStockSummary } from '@/services/inventory.service';
 import type { AddVialsInput } from '@/services/vial.service';
 
+import { OPENED } from '../support/createStockFixture';
 import type { TestContext } from '../support/createTestContext';
 import { navigateTo, pickValue, press, renderApp, typeText } from '../support/renderApp';
 import { seedCompound, seedVersion } from '../support/scheduleBuilders';
@@ -46,6 +47,30 @@ describe('adding vials', () => {
     await press('Add to inventory');
     const expectedVial = { totalMicros: 2_010_000, lotNumber: 'A17', expiryDate: '2027-06-30' };
     expect(listVials()).toMatchObject([expectedVial, expectedVial]);
+  });
+
+  describe('that are already opened', () => {
+    async function addOpenedVial(remaining: string) {
+      const { listVials } = await renderInventory();
+      await press('Add your first vial');
+      await typeText('Amount per vial', '10');
+      await press(/^Opened/);
+      await pickValue('2026-12-20');
+      await typeText('Left in the opened vial', remaining);
+      await press('Add to inventory');
+      return listVials();
+    }
+
+    it('starts from what is left', async () => {
+      expect(await addOpenedVial('6,5')).toMatchObject([
+        { state: 'active', totalMicros: 10_000_000, remainingMicros: 6_500_000 },
+      ]);
+    });
+
+    it('adds nothing when more is left than the vial holds', async () => {
+      expect(await addOpenedVial('65')).toEqual([]);
+      expect(screen.getByText('That is more than the vial holds when full.')).toBeTruthy();
+    });
   });
 
   it('asks first when a vial holds less than one dose', async () => {
@@ -94,6 +119,17 @@ describe('a vial', () => {
     expect(getVialBalance().state).toBe('active');
   });
 
+  it('says what becomes of its stock once another is in use', async () => {
+    let vialId = '';
+    await renderInventory((context) => {
+      vialId = seedVial(context, COMPOUND_ID, 10, OPENED);
+      seedVial(context, COMPOUND_ID, 10, OPENED);
+    });
+    await navigateTo('VialDetail', { vialId });
+    expect(screen.getByText('Set aside')).toBeTruthy();
+    expect(screen.getByText(/What is left here counts as stock/)).toBeTruthy();
+  });
+
   it('is discarded after a question', async () => {
     const { getVialBalance } = await renderVial();
     await press('Discard vial');
@@ -115,6 +151,13 @@ describe('a vial', () => {
     await press('Delete');
     expect(await screen.findByText('No vials yet')).toBeTruthy();
   });
+});
+
+it('says when the forecast runs past the expiry date of the vial in use', async () => {
+  await renderInventory((c) =>
+    seedVial(c, COMPOUND_ID, 60, { ...OPENED, expiryDate: '2027-01-20' }),
+  );
+  expect(screen.getByText(/expires before it is used up/)).toBeTruthy();
 });
 
 it('turns low when the lead time is lengthened', async () => {

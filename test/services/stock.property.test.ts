@@ -8,6 +8,7 @@ import { isInStock } from '@/domain/stock/vial';
 import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
 import { addDays, toLocalDate } from '@/domain/time/localDate';
 import { deleteDoseLog, logDose, restoreDoseLog, updateDoseLog } from '@/services/dose.service';
+import { getStockSummary } from '@/services/inventory.service';
 import { recomputeStock } from '@/services/stock.service';
 import { activateVial, addVials, correctVial, discardVial } from '@/services/vial.service';
 
@@ -101,7 +102,10 @@ function assertInvariants({ vials, logs, events }: ReturnType<typeof readState>)
   }
 }
 
-it('conserves stock, never overdraws, and equals a full recomputation', async () => {
+/** Runs `check` after each step of random sequences. */
+function assertAfterEachStep(
+  check: (context: TestContext, compoundId: string, step: Step) => void,
+) {
   const stepsArbitrary = fc.array(stepArbitrary, { minLength: 15, maxLength: 40 });
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
     const context = await createTestContext();
@@ -110,11 +114,38 @@ it('conserves stock, never overdraws, and equals a full recomputation', async ()
     const deletedLogs: DoseLog[] = [];
     for (const step of steps) {
       applyStep(context, compoundId, step, deletedLogs);
-      assertInvariants(readState(context, compoundId));
+      check(context, compoundId, step);
     }
+  });
+  return fc.assert(property, { seed: 5, numRuns: 25 });
+}
+
+jest.setTimeout(60_000);
+
+it('conserves stock and never overdraws', () =>
+  assertAfterEachStep((context, compoundId) => assertInvariants(readState(context, compoundId))));
+
+it('equals a full recomputation', () =>
+  assertAfterEachStep((context, compoundId) => {
     const expectedState = readState(context, compoundId);
     recomputeStock(context, [compoundId]);
     expect(readState(context, compoundId)).toEqual(expectedState);
-  });
-  await fc.assert(property, { seed: 5, numRuns: 60 });
-}, 60_000);
+  }));
+
+it('draws a current dose in full while usable stock lasts, and returns it on Undo', () =>
+  assertAfterEachStep((context, compoundId, { amountMicros }) => {
+    const expectedVials = readState(context, compoundId).vials;
+    const usableMicros = getStockSummary(context, compoundId)?.remainingMicros ?? 0;
+    const { log } = logDose(context, { compoundId, amountMicros });
+    expect(sumAmounts(log.deductions)).toBe(Math.min(amountMicros, usableMicros));
+    deleteDoseLog(context, log.id);
+    expect(readState(context, compoundId).vials).toEqual(expectedVials);
+  }));
+
+it('restores a deleted log with the stock that it had', () =>
+  assertAfterEachStep((context, compoundId, { index }) => {
+    const { logs, vials: expectedVials } = readState(context, compoundId);
+    const log = logs[index % logs.length];
+    if (log) restoreDoseLog(context, deleteDoseLog(context, log.id));
+    expect(readState(context, compoundId).vials).toEqual(expectedVials);
+  }));

@@ -1,5 +1,5 @@
 import Package from 'lucide-react-native/icons/package';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -15,7 +15,7 @@ import type { Compound } from '@/domain/compound/compound';
 import type { Vial } from '@/domain/stock/vial';
 import { formatCount } from '@/lib/formatText';
 import { useGetDoseEntryQuery } from '@/store/dose.api';
-import { getErrorMessage } from '@/store/errors';
+import { toErrorDescription } from '@/store/errors';
 import { useFormatter, useLocaleSettings } from '@/store/hooks';
 import { useAddVialsMutation, useUpdateVialMutation } from '@/store/inventory.api';
 
@@ -50,6 +50,7 @@ export function VialEditorSheet({ compound, editedVial, templateVial }: VialEdit
     defaultValues: {
       amount: { amountMode: 'total', total: toText(totalMicros), volume: '', concentration: '' },
       vialCount: '1',
+      remaining: '',
       lowThreshold: toText(lowThresholdMicros),
       lotNumber: editedVial?.lotNumber ?? '',
       openedDate: editedVial?.firstUsedDate ?? null,
@@ -58,6 +59,7 @@ export function VialEditorSheet({ compound, editedVial, templateVial }: VialEdit
     resolver: createResolver(createVialFormSchema(decimalSeparator)),
   });
   const { control, formState } = form;
+  const isOpened = useWatch({ control, name: 'openedDate' }) !== null;
 
   const confirmSmallVial = (micros: number) =>
     confirm({
@@ -67,9 +69,16 @@ export function VialEditorSheet({ compound, editedVial, templateVial }: VialEdit
       cancelLabel: 'Change amount',
     });
 
-  function saveVials({ amount, lowThreshold, vialCount, ...values }: VialFormOutput) {
+  function saveVials({ amount, lowThreshold, vialCount, remaining, ...values }: VialFormOutput) {
     const fields = { ...values, ...amount, lowThresholdMicros: lowThreshold };
-    if (!editedVial) return addVials({ ...fields, compoundId: compound.id, vialCount });
+    if (!editedVial) {
+      return addVials({
+        ...fields,
+        compoundId: compound.id,
+        vialCount,
+        remainingMicros: remaining,
+      });
+    }
     // An opened date that comes from the first dose keeps following that dose until it is edited.
     const isDateEdited = fields.openedDate !== editedVial.firstUsedDate;
     const openedDate = isDateEdited ? fields.openedDate : editedVial.openedDate;
@@ -81,7 +90,11 @@ export function VialEditorSheet({ compound, editedVial, templateVial }: VialEdit
     const isSuspect = micros < doseMicros && micros !== editedVial?.totalMicros;
     if (isSuspect && !(await confirmSmallVial(micros))) return;
     const { error } = await saveVials(values);
-    if (error) return form.setError('root', { message: getErrorMessage(error) });
+    if (error) {
+      const { details, userMessage } = toErrorDescription(error);
+      const name = details.field === 'remainingMicros' ? 'remaining' : 'root';
+      return form.setError(name, { message: userMessage });
+    }
     close();
     showToast({
       message: editedVial ? 'Vial saved' : `${formatCount(values.vialCount, 'vial')} added`,
@@ -131,10 +144,26 @@ export function VialEditorSheet({ compound, editedVial, templateVial }: VialEdit
       </View>
       <View className="flex-row flex-wrap gap-3">
         {editedVial?.firstUsedDate !== null && (
-          <VialDateField control={control} name="openedDate" isClearable={!editedVial} />
+          <VialDateField
+            control={control}
+            name="openedDate"
+            isClearable={!editedVial}
+            onClear={() => form.resetField('remaining')}
+          />
         )}
         <VialDateField control={control} name="expiryDate" />
       </View>
+      {!editedVial && isOpened && (
+        <FormTextField
+          control={control}
+          name="remaining"
+          label="Left in the opened vial"
+          placeholder="Still full"
+          suffix={compound.unit}
+          hint="Doses you logged before now are not taken off."
+          keyboardType="decimal-pad"
+        />
+      )}
       <FormTextField
         control={control}
         name="lowThreshold"

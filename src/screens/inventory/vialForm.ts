@@ -32,13 +32,15 @@ export function createVialAmountSchema(decimalSeparator: DecimalSeparator) {
 
 export function createVialFormSchema(decimalSeparator: DecimalSeparator) {
   const { lotNumber, openedDate, expiryDate } = vialFieldsSchema.shape;
+  const optionalAmountField = z
+    .string()
+    .transform((text) => text.trim() || undefined)
+    .pipe(createAmountField(decimalSeparator, { isZeroAllowed: true }).optional());
   return z.object({
     amount: createVialAmountSchema(decimalSeparator),
     vialCount: createDecimalField(decimalSeparator).pipe(vialCountSchema),
-    lowThreshold: z
-      .string()
-      .transform((text) => text.trim() || '0')
-      .pipe(createAmountField(decimalSeparator, { isZeroAllowed: true })),
+    remaining: optionalAmountField,
+    lowThreshold: optionalAmountField,
     lotNumber,
     openedDate,
     expiryDate,

@@ -19,9 +19,10 @@ interface VialDateFieldProps {
   control: Control<VialFormValues, unknown, VialFormOutput>;
   name: keyof typeof FIELD_TEXTS;
   isClearable?: boolean;
+  onClear?: () => void;
 }
 
-export function VialDateField({ control, name, isClearable = true }: VialDateFieldProps) {
+export function VialDateField({ control, name, isClearable = true, onClear }: VialDateFieldProps) {
   const { pickDate } = usePickers();
   const today = useTodayDate();
   const { value, onChange } = useController({ control, name }).field;
@@ -33,6 +34,11 @@ export function VialDateField({ control, name, isClearable = true }: VialDateFie
     if (date) onChange(date);
   }
 
+  function clearDate() {
+    onChange(null);
+    onClear?.();
+  }
+
   return (
     <View className="min-w-40 flex-1">
       <PickerField
@@ -42,7 +48,7 @@ export function VialDateField({ control, name, isClearable = true }: VialDateFie
       />
       {value && isClearable && (
         <View className="absolute top-2 right-0">
-          <IconButton icon={X} variant="plain" label={clearLabel} onPress={() => onChange(null)} />
+          <IconButton icon={X} variant="plain" label={clearLabel} onPress={clearDate} />
         </View>
       )}
     </View>
