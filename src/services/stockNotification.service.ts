@@ -15,7 +15,7 @@ import { listStockSummaries } from './inventory.service';
 import { getPreferences } from './preferences.service';
 import { defineStoredValue } from './storedValue';
 
-export type StockNotification = Pick<NotificationRequest, 'id' | 'fireAt' | 'title' | 'body'>;
+type StockNotification = Pick<NotificationRequest, 'id' | 'fireAt' | 'title' | 'body'>;
 
 /** Outlasts the toast, so that Undo cancels the notification before it appears. */
 const FIRST_ALERT_DELAY_MS = 15_000;

@@ -9,7 +9,7 @@ export type VialState = (typeof VIAL_STATES)[number];
 export const IN_STOCK_STATES = ['active', 'standby', 'unopened'] as const satisfies VialState[];
 
 export const VIAL_EVENT_TYPES = ['activated', 'corrected', 'discarded'] as const;
-export type VialEventType = (typeof VIAL_EVENT_TYPES)[number];
+type VialEventType = (typeof VIAL_EVENT_TYPES)[number];
 
 /** What the user entered. Amounts are in the compound's unit. */
 export interface VialRecord {
