@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { Button } from '@/components/Button';
@@ -39,12 +38,10 @@ export function BiometricDetailScreen({ route }: ScreenProps<'BiometricDetail'>)
       action={{ icon: Plus, label: 'Add entry', onPress: addEntry }}
       isScrollable={false}
     >
-      <FlashList
+      <FlatList
         data={entries}
         keyExtractor={({ id }) => id}
         contentContainerStyle={PAGE_CONTENT_STYLE}
-        // The default would scroll the chart away when a new entry is inserted at the top.
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={() => entries.length >= limit && setLimit(limit + PAGE_SIZE)}
         ListHeaderComponent={
           summary && type !== 'note' ? (

@@ -36,7 +36,7 @@ export function PageTile({ page, pageNumber, isSelected, isDisabled, onToggle }:
   }
 
   return (
-    <View>
+    <View className="w-1/2">
       <Touchable
         role="checkbox"
         aria-label={label}

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
@@ -142,9 +141,12 @@ export function SelectionStep({ labPages, extraction, config }: SelectionStepPro
         </>
       }
     >
-      <FlashList
+      <FlatList
         data={pages}
         numColumns={2}
+        // Each visible tile renders a page, so few are mounted ahead.
+        initialNumToRender={3}
+        windowSize={3}
         contentContainerStyle={{ padding: 10 }}
         ListHeaderComponent={header}
         ListFooterComponent={document ? null : addButtons}
