@@ -1,10 +1,14 @@
 import { compareText } from '../compareText';
+import { HOUR_MS } from '../time/durations';
 import { addDays, type LocalDate } from '../time/localDate';
 import type { IsoInstant } from '../time/wallClock';
 import type { ScheduleVersion } from './scheduleVersion';
 
 /** The `validTo` of a pause until it is resumed, so that it also suspends versions saved later. */
 export const OPEN_PAUSE_END: IsoInstant = '9999-12-31T23:59:59.999Z';
+
+/** Stands in for the device's offset, so that travel cannot change what a pause suspends. */
+const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
 /** `id` breaks ties, so that every device picks the same version after a sync. */
 function compareVersions(left: ScheduleVersion, right: ScheduleVersion): number {
@@ -25,13 +29,22 @@ function resolvePauseEnd(pause: ScheduleVersion, versions: readonly ScheduleVers
 }
 
 /**
- * A pause suspends the versions that follow it, up to the first one saved at or after its `validTo`
- * (its `validFrom` when that is null). A suspended version takes both instants of its pause.
+ * A version saved during `pause` comes from a device that had not received it. A step or an edit is
+ * suspended. A schedule of its own, as from a merged compound, takes over.
  */
+function isSuspendedBy(pause: ScheduleVersion, version: ScheduleVersion): boolean {
+  const { validFrom, effectiveDate, startDate, isPaused } = version;
+  if (validFrom < pause.validFrom || (isPaused && validFrom === pause.validFrom)) return true;
+  if (pause.validTo === null || validFrom >= pause.validTo) return false;
+  const isPlannedStep = Date.parse(validFrom) + MAX_UTC_OFFSET_MS < Date.parse(effectiveDate);
+  return isPlannedStep || startDate === pause.startDate;
+}
+
+/** A suspended version takes the `validFrom` and `validTo` of its pause. */
 function applyPauses(sortedVersions: readonly ScheduleVersion[]): ScheduleVersion[] {
   let pause: ScheduleVersion | undefined;
   return sortedVersions.map((version) => {
-    if (pause && version.validFrom < (pause.validTo ?? pause.validFrom)) {
+    if (pause && isSuspendedBy(pause, version)) {
       return { ...version, isPaused: true, validFrom: pause.validFrom, validTo: pause.validTo };
     }
     pause = version.isPaused

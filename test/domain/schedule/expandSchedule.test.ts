@@ -1,6 +1,7 @@
 import { getCycleProgress } from '@/domain/schedule/cycleProgress';
 import { expandSchedule, findNextDose } from '@/domain/schedule/expandSchedule';
 import type { ScheduleVersion } from '@/domain/schedule/scheduleVersion';
+import { OPEN_PAUSE_END } from '@/domain/schedule/timeline';
 
 import {
   buildDefinition,
@@ -89,6 +90,19 @@ describe('expandSchedule with a pause on 6 January', () => {
 
   it('suspends a step that was saved before the pause', () => {
     expect(listDates([buildVersion(), step, pause], '2027-01-05', '2027-01-10')).toEqual(['01-05']);
+  });
+
+  it.each<[string, VersionOverrides, string[]]>([
+    ['suspends a later edit of the paused schedule', { effectiveDate: '2027-01-09' }, []],
+    [
+      'suspends a new cycle that was planned later',
+      { startDate: '2027-01-09', validFrom: '2027-01-07T12:00:00.000Z' },
+      [],
+    ],
+    ['keeps the later schedule of a merged compound', { startDate: '2027-01-09' }, ['01-09']],
+  ])('%s while the pause is open', (_description, overrides, expectedDates) => {
+    const versions = [{ ...pause, validTo: OPEN_PAUSE_END }, buildVersion(overrides)];
+    expect(listDates(versions, '2027-01-06', '2027-01-09')).toEqual(expectedDates);
   });
 
   it.each([null, resumed.validFrom])('resumes at a later save when validTo is %s', (validTo) => {
