@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 
+import { buildDosesCsv } from '../../test/support/importFile';
 import { chooseImportFile } from '../support/chooseImportFile';
 import { navigateTo, pressButton } from '../support/openApp';
 import type { Scene } from '../support/scene';
@@ -23,6 +24,29 @@ function chooseAndWait(name: string, text: string, expectedText: string | RegExp
     await chooseImportFile(page, name, text);
     await page.getByText(expectedText).waitFor();
   };
+}
+
+/** Holds a large import before its second batch, until `resumeImport`. */
+async function startLargeImport(page: Page) {
+  await chooseImportFile(page, 'doses.csv', buildDosesCsv(12_000));
+  await page.getByText('How the file was read').waitFor();
+  await page.evaluate(() => {
+    const { db } = vialnoteDev.store.context;
+    const { setTimeout: scheduleTimer } = window;
+    window.setTimeout = ((callback: () => void, delayMs?: number) => {
+      const hasLogs = db.executeSql('SELECT 1 FROM dose_logs LIMIT 1').rows.length > 0;
+      if (delayMs !== 0 || !hasLogs) return scheduleTimer(callback, delayMs);
+      window.setTimeout = scheduleTimer;
+      window.addEventListener('resumeImport', callback, { once: true });
+      return 0;
+    }) as typeof setTimeout;
+  });
+  await pressButton(page, /^Import \d/);
+  await page.getByText('5,000 of 12,000 entries').waitFor();
+}
+
+function resumeImport(page: Page) {
+  return page.evaluate(() => window.dispatchEvent(new Event('resumeImport')));
 }
 
 export default [
@@ -49,8 +73,39 @@ export default [
     name: 'data-import-question',
     prepare: chooseAndWait('scale.csv', 'Date,Weight (kg)\n01/02/2026,82.1', /month come first/),
   },
+  {
+    name: 'data-import-person',
+    prepare: chooseAndWait(
+      'scale.csv',
+      'Time,Family Members,WEIGHT (kg)\n2026-12-14 07:12,Me,82.4\n2026-12-14 07:15,Guest,61.1',
+      /these people/,
+    ),
+  },
   { name: 'data-import-preview', data: 'weekly', isMain: true, prepare: openPreview },
   { name: 'data-import-preview-full', data: 'weekly', height: 1950, prepare: openPreview },
+  { name: 'data-import-progress', prepare: startLargeImport },
+  {
+    name: 'data-import-stopped',
+    async prepare(page) {
+      await startLargeImport(page);
+      await pressButton(page, 'Cancel');
+      await resumeImport(page);
+      await page.getByText('Import stopped').waitFor();
+    },
+  },
+  {
+    name: 'data-import-disk-full',
+    async prepare(page) {
+      await startLargeImport(page);
+      await page.evaluate(() =>
+        vialnoteDev.store.context.db
+          .executeSql(`CREATE TRIGGER fail_insert BEFORE INSERT ON dose_logs
+          BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`),
+      );
+      await resumeImport(page);
+      await page.getByText('The import did not finish').waitFor();
+    },
+  },
   {
     name: 'data-import-result',
     async prepare(page) {

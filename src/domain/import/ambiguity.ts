@@ -11,6 +11,8 @@ export interface ImportAnswers {
   doseUnit?: string;
   weightUnit?: string;
   glucoseUnit?: string;
+  personName?: string;
+  slot?: string;
 }
 
 export type AmbiguityTopic = keyof ImportAnswers;
@@ -26,7 +28,7 @@ export interface Ambiguity {
   choices: { value: string; label: string; description?: string }[];
 }
 
-const toChoices = (units: readonly string[]) => units.map((unit) => ({ value: unit, label: unit }));
+const toChoices = (values: readonly string[]) => values.map((value) => ({ value, label: value }));
 
 const TOPICS: Record<AmbiguityTopic, { title: string } & Pick<Ambiguity, 'question' | 'choices'>> =
   {
@@ -74,6 +76,16 @@ const TOPICS: Record<AmbiguityTopic, { title: string } & Pick<Ambiguity, 'questi
       question: 'Which unit is glucose in?',
       choices: toChoices(GLUCOSE_UNITS),
     },
+    personName: { title: 'Person', question: 'Which of these people are you?', choices: [] },
+    slot: {
+      title: 'Time of day',
+      question: 'At which time of day are these doses due?',
+      choices: [
+        { value: 'morning', label: 'Morning' },
+        { value: 'noon', label: 'Noon' },
+        { value: 'night', label: 'Night' },
+      ],
+    },
   };
 
 export function createAmbiguity(
@@ -84,6 +96,14 @@ export function createAmbiguity(
   const detail = `Line ${lineNumber} has “${cell}”, and the rest of the file does not say.`;
   const { question, choices } = TOPICS[topic];
   return { topic, lineNumber, question, detail, choices };
+}
+
+export function createPersonAmbiguity(lineNumber: number, personNames: string[]): Ambiguity {
+  return {
+    ...createAmbiguity('personName', lineNumber, ''),
+    detail: 'This file has rows of several people. Only yours are imported.',
+    choices: toChoices(personNames),
+  };
 }
 
 /** The given answers, with text for the screen. */

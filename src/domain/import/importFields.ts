@@ -1,3 +1,4 @@
+import { SIDE_EFFECTS } from '../biometrics/sideEffects';
 import type { RecordKind } from './importRecord';
 
 interface FieldDefinition {
@@ -19,33 +20,42 @@ export const IMPORT_FIELDS = {
     'time, time taken, time of day, collection time, injection time, uhrzeit, zeit, heure, hora, tid',
   ),
   timeZone: defineField('Time zone', 'time zone, utc offset, zone, offset, tz'),
+  person: defineField(
+    'Person',
+    'family members, family member, member, user, user name, person, profile, patient, patient name',
+  ),
   remindedAt: defineField('Reminder time', 'reminded iso 8601'),
   compound: defineField(
     'Compound',
-    'compound, compound name, medication, medication name, medicine, drug, peptide, substance, shot, product, medikament, médicament, medicamento, med, name, injection',
+    'compound, compound name, medication, medication name, medicine, drug, peptide, substance, shot, product, medikament, präparat, médicament, medicamento, med, name, injection',
   ),
   amount: defineField('Amount', 'amount, dose, dosage, dose amount, dosis, menge, quantity'),
   unit: defineField('Unit', 'unit, units, dose unit, uom, einheit, unité, unidad'),
-  status: defineField('Taken or skipped', 'status, taken, done, completed'),
+  status: defineField('Taken or skipped', 'status, taken, done, completed, injected'),
+  isSkipped: defineField('Skipped', 'skipped, missed'),
   site: defineField(
     'Injection site',
     'site, injection site, shot site, body site, location, einstichstelle',
   ),
   note: defineField(
     'Note',
-    'shot notes, note, notes, text, comment, comments, remarks, memo, notiz, notizen, kommentar, commentaire, notas',
+    'shot notes, note, notes, text, comment, comments, remarks, memo, notiz, notizen, kommentar, bemerkung, commentaire, notas',
   ),
   dayNote: defineField('Note for the day', 'day notes, day note, side effects, symptoms'),
+  symptom: defineField(
+    'Symptom score',
+    `${SIDE_EFFECTS.join()}, vomiting, diarrhoea, migraine, food noise, suppressed appetite, belching, injection site reaction, mood swings, indigestion, metallic taste, stomach pain, hair loss`,
+  ),
   scheduledDate: defineField('Scheduled date', 'scheduled date'),
   slot: defineField('Morning, noon or night', 'slot'),
   isExtra: defineField('Extra dose', 'extra, is extra'),
   weight: defineField(
     'Weight',
-    'weight, recorded weight, body weight, body mass, gewicht, poids, peso, vikt',
+    'weight, recorded weight, body weight, body mass, weight body mass, gewicht, poids, peso, vikt',
   ),
   glucose: defineField(
     'Glucose',
-    'glucose, blood glucose, bg value, bg, blood sugar, glucose value, glucose level, blood sugar measurement, bz wert, blutzucker, glukose, glycémie, glucosa, glucemia',
+    'glucose, blood glucose, bg value, bg, blood sugar, glucose value, glucose level, blood sugar measurement, historic glucose, bz wert, blutzucker, glukose, glycémie, glucosa, glucemia',
   ),
   systolic: defineField(
     'Systolic',
@@ -56,7 +66,10 @@ export const IMPORT_FIELDS = {
     'diastolic, dia, diastolic pressure, diastolic bp, bp diastolic, diastolic blood pressure, blood pressure diastolic, dbp, diastolisch, diastolique, diastólica, value2',
   ),
   bloodPressure: defineField('Pressure, as 120/80', 'blood pressure, bp, blutdruck'),
-  biometricType: defineField('Type of reading', 'type, metric, measurement, measurement type'),
+  biometricType: defineField(
+    'Type of reading',
+    'type, metric, measurement, measurement type, item type',
+  ),
   value: defineField('Value', 'value, result, value1, result value, reading, ergebnis, wert'),
   marker: defineField(
     'Marker',
@@ -81,7 +94,7 @@ export const IMPORT_FIELDS = {
   isArchived: defineField('Archived', 'archived, is archived'),
   effectiveDate: defineField('Effective date', 'effective date, effective from, valid from'),
   scheduleType: defineField('Schedule type', 'schedule type, schedule, type, frequency'),
-  slots: defineField('Times of day', 'slots, slot, times of day'),
+  slots: defineField('Times of day', 'slots, slot, times of day, time of day'),
   morningTime: defineField('Morning time', 'morning time'),
   noonTime: defineField('Noon time', 'noon time'),
   nightTime: defineField('Night time', 'night time'),
@@ -97,8 +110,14 @@ export const IMPORT_FIELDS = {
 
 export type ImportField = keyof typeof IMPORT_FIELDS;
 
-const WHEN_FIELDS = ['date', 'time', 'timeZone'] as const;
-const MEASUREMENT_FIELDS = ['weight', 'glucose', 'systolic', 'diastolic', 'bloodPressure'] as const;
+const COMMON_FIELDS = ['date', 'time', 'timeZone', 'person'] as const;
+export const MEASUREMENT_FIELDS = [
+  'weight',
+  'glucose',
+  'systolic',
+  'diastolic',
+  'bloodPressure',
+] as const;
 
 /** A column that several fields accept goes to the one listed first. */
 // prettier-ignore
@@ -109,14 +128,15 @@ export const FIELDS_BY_KIND: Record<RecordKind, readonly ImportField[]> = {
     'nightTime', 'isPaused', 'defaultDose', 'route', 'color', 'note', 'isArchived',
   ],
   dose: [
-    ...WHEN_FIELDS, 'compound', 'amount', 'unit', 'status', 'site', 'note', 'scheduledDate',
-    'slot', 'isExtra', 'remindedAt', ...MEASUREMENT_FIELDS, 'dayNote',
+    ...COMMON_FIELDS, 'compound', 'amount', 'unit', 'status', 'isSkipped', 'site', 'note',
+    'scheduledDate', 'slot', 'isExtra', 'remindedAt', ...MEASUREMENT_FIELDS, 'dayNote', 'symptom',
   ],
   biometric: [
-    ...WHEN_FIELDS, ...MEASUREMENT_FIELDS, 'biometricType', 'value', 'unit', 'note', 'dayNote',
+    ...COMMON_FIELDS, ...MEASUREMENT_FIELDS, 'biometricType', 'value', 'unit', 'note', 'dayNote',
+    'symptom',
   ],
   lab: [
-    ...WHEN_FIELDS, 'marker', 'value', 'unit', 'range', 'refLow', 'refHigh', 'printedFlag',
+    ...COMMON_FIELDS, 'marker', 'value', 'unit', 'range', 'refLow', 'refHigh', 'printedFlag',
     'labName', 'rangeNumber', 'decimalSeparator',
   ],
 };
@@ -125,10 +145,13 @@ export const FIELDS_BY_KIND: Record<RecordKind, readonly ImportField[]> = {
 export interface Layout {
   kind: RecordKind;
   columns: Partial<Record<ImportField, number>>;
+  /** `symptom` is the only field that can have several columns, so it is not in `columns`. */
+  symptomColumns: readonly number[];
 }
 
-export function findField({ kind, columns }: Layout, columnIndex: number): ImportField | null {
-  return FIELDS_BY_KIND[kind].find((field) => columns[field] === columnIndex) ?? null;
+export function findField(layout: Layout, columnIndex: number): ImportField | null {
+  if (layout.symptomColumns.includes(columnIndex)) return 'symptom';
+  return FIELDS_BY_KIND[layout.kind].find((field) => layout.columns[field] === columnIndex) ?? null;
 }
 
 /** A null `field` leaves the column unused. A field that had another column moves to this one. */
@@ -137,7 +160,11 @@ export function setColumnField(
   columnIndex: number,
   field: ImportField | null,
 ): Layout {
-  const otherColumns = Object.entries(layout.columns).filter(([, index]) => index !== columnIndex);
-  const columns = { ...Object.fromEntries(otherColumns), ...(field && { [field]: columnIndex }) };
-  return { ...layout, columns };
+  const columns: Layout['columns'] = Object.fromEntries(
+    Object.entries(layout.columns).filter(([, index]) => index !== columnIndex),
+  );
+  const symptomColumns = layout.symptomColumns.filter((index) => index !== columnIndex);
+  if (field === 'symptom') symptomColumns.push(columnIndex);
+  else if (field) columns[field] = columnIndex;
+  return { kind: layout.kind, columns, symptomColumns };
 }

@@ -1,4 +1,9 @@
-import type { Ambiguity, AmbiguityTopic, ImportAnswers } from './ambiguity';
+import {
+  createPersonAmbiguity,
+  type Ambiguity,
+  type AmbiguityTopic,
+  type ImportAnswers,
+} from './ambiguity';
 import type { Spreadsheet } from './file/readSpreadsheet';
 import type { SpreadsheetRow } from './file/splitRows';
 import type { Layout } from './importFields';
@@ -64,6 +69,15 @@ function hasShiftedCells({ cells }: SpreadsheetRow, spreadsheet: Spreadsheet, { 
 const SHIFTED_CELLS_REASON =
   'This row has more values than the header has columns. Put quotes around a value that contains the separator.';
 
+/** Null when the row is the user's own. */
+function findPersonProblem(row: RowReader): string | Ambiguity | null {
+  const { personNames, answers } = row.file;
+  if (personNames.length < 2) return null;
+  if (!answers.personName) return createPersonAmbiguity(row.lineNumber, personNames);
+  const personName = row.getRawCell(row.file.columns.person);
+  return personName === answers.personName ? null : `This row is not for ${answers.personName}.`;
+}
+
 /** Reads every row on its own, so that a bad row costs no other. */
 export function readRecords(
   spreadsheet: Spreadsheet,
@@ -101,11 +115,14 @@ export function readRecords(
   }
 
   for (const row of spreadsheet.rows) {
-    if (hasShiftedCells(row, spreadsheet, layout)) {
-      reportProblem(row.lineNumber, SHIFTED_CELLS_REASON);
+    const rowReader = new RowReader(file, row);
+    const problem = hasShiftedCells(row, spreadsheet, layout)
+      ? SHIFTED_CELLS_REASON
+      : findPersonProblem(rowReader);
+    if (problem) {
+      reportProblem(row.lineNumber, problem);
       continue;
     }
-    const rowReader = new RowReader(file, row);
     const hasContent = readers.map((reader) => applyReader(reader, rowReader)).includes(true);
     if (!hasContent) reportProblem(row.lineNumber, describeEmptyRow(layout));
   }

@@ -11,6 +11,7 @@ const HEADER_KEYS_BY_FIELD = new Map(
     headers.split(',').map(toKey),
   ]),
 );
+const MEAL_HEADER_KEYS = ['beforemeal', 'aftermeal', 'mealmarker'];
 const KNOWN_HEADER_KEYS = new Set([...HEADER_KEYS_BY_FIELD.values()].flat());
 
 /** The header without its unit and, unless that is a known name, without any remark or `UTC`. */
@@ -27,9 +28,15 @@ export function countKnownHeaders(headers: readonly string[]): number {
 
 function assignColumns(kind: RecordKind, headerKeys: readonly string[]): Layout {
   const columns: Layout['columns'] = {};
+  const symptomColumns: number[] = [];
   const freeKeys = [...headerKeys];
   for (const field of FIELDS_BY_KIND[kind]) {
-    const key = HEADER_KEYS_BY_FIELD.get(field)?.find((candidate) => freeKeys.includes(candidate));
+    const fieldKeys = HEADER_KEYS_BY_FIELD.get(field) ?? [];
+    if (field === 'symptom') {
+      freeKeys.forEach((key, index) => fieldKeys.includes(key) && symptomColumns.push(index));
+      continue;
+    }
+    const key = fieldKeys.find((candidate) => freeKeys.includes(candidate));
     if (key === undefined) continue;
     const columnIndex = freeKeys.indexOf(key);
     columns[field] = columnIndex;
@@ -37,9 +44,17 @@ function assignColumns(kind: RecordKind, headerKeys: readonly string[]): Layout 
   }
   // Beside a reminder time, MedTimer's "Taken" column repeats the time in the phone's language.
   if (columns.remindedAt !== undefined) delete columns.status;
-  if (columns.date !== undefined || columns.time === undefined) return { kind, columns };
-  const { time, ...otherColumns } = columns;
-  return { kind, columns: { ...otherColumns, date: time } };
+  if (columns.date === undefined && columns.time !== undefined) {
+    columns.date = columns.time;
+    delete columns.time;
+  }
+  // Some meters name the reading "Result", and only their meal columns show that it is glucose.
+  const isMeter = kind === 'biometric' && headerKeys.some((key) => MEAL_HEADER_KEYS.includes(key));
+  if (isMeter && columns.glucose === undefined && columns.value !== undefined) {
+    columns.glucose = columns.value;
+    delete columns.value;
+  }
+  return { kind, columns, symptomColumns };
 }
 
 /** The columns that `headers` suggest for `kind`, whether or not they are enough to import. */
@@ -64,6 +79,7 @@ export function findMissingColumns(layout: Layout): string | null {
       return has('compound', 'amount') ? null : 'Choose the compound or the amount column.';
     case 'biometric':
       return has('weight', 'glucose', 'systolic', 'bloodPressure', 'dayNote') ||
+        layout.symptomColumns.length > 0 ||
         (has('biometricType') && has('value'))
         ? null
         : 'Choose a column with weight, glucose, pressure or notes for the day.';

@@ -17,8 +17,7 @@ function readAmounts(amounts: string[], delimiter: string, answers?: ImportAnswe
     ...amounts.map((amount) => ['2027-01-04', 'A', `"${amount}"`]),
   ];
   const text = joinLines(...rows.map((cells) => cells.join(delimiter)));
-  // chardet takes a file this short, with one no-break space, for ISO-8859-1 unless it has a BOM.
-  const result = readFile(`\ufeff${text}`, answers);
+  const result = readFile(text, answers);
   const values = (result.records as DoseRecord[]).map(({ amountMicros }) => amountMicros / 1e6);
   return { ...result, values };
 }
@@ -74,6 +73,14 @@ describe('dates', () => {
     expect(records).toMatchObject([{ recordedAt: getExpectedInstant() }]);
   });
 
+  it.each(['20:00 Uhr', '2000', 'Evening', 'PM', '1/0/1900 20:00', '12/30/1899 8:00:00 PM'])(
+    'reads the time cell %s',
+    (text) => {
+      const { records } = readFile(joinLines('Date,Time,Weight (kg)', `2027-01-14,${text},80`));
+      expect(records).toMatchObject([{ recordedAt: toLocalInstant('2027-01-14T20:00') }]);
+    },
+  );
+
   it.each([
     ['2027-02-30', 'not a valid date'],
     ['2027-01-14 25:00', 'not a valid date'],
@@ -94,14 +101,13 @@ describe('day and month order', () => {
   it.each([
     [['03/02/2027', '13/02/2027'], '2027-02-03'],
     [['03/02/2027', '03/13/2027'], '2027-03-02'],
-    [['03.02.2027'], '2027-02-03'],
     [['03.02.2027', '03.13.2027'], '2027-03-02'],
     [['02/02/2027'], '2027-02-02'],
   ])('is decided by the whole of %j', (dates, expectedDate) => {
     expect(readDates(dates).records[0]?.localDate).toBe(expectedDate);
   });
 
-  it.each([[['01/02/2027', '03/02/2027']], [['13/02/2027', '02/13/2027']]])(
+  it.each([[['01/02/2027', '03/02/2027']], [['03.02.2027']], [['13/02/2027', '02/13/2027']]])(
     'is asked once for %j',
     (dates) => {
       expect(readDates(dates)).toMatchObject({
@@ -111,6 +117,11 @@ describe('day and month order', () => {
       });
     },
   );
+
+  it('is day first for points in a semicolon-delimited file', () => {
+    const { records } = readFile(joinLines('Date;Weight (kg)', '03.02.2027;69,6'));
+    expect(records).toMatchObject([{ localDate: '2027-02-03' }]);
+  });
 
   it('follows the answer', () => {
     const { records } = readDates(['01/02/2027'], { dateOrder: 'monthFirst' });
@@ -124,7 +135,8 @@ describe('numbers', () => {
     [['1,250', '0.5'], ',', [1250, 0.5]],
     [['1,250', '0,5'], ';', [1.25, 0.5]],
     [['1.250', '0,5'], ';', [1250, 0.5]],
-    [['1.234,5', '1\u00a0234,5', "1'234.5"], ';', [1234.5, 1234.5, 1234.5]],
+    [['1.234,5', '1 234,5', "1'234.5"], ';', [1234.5, 1234.5, 1234.5]],
+    [['1\u00a0234,5'], ';', [1234.5]],
     [['1.125'], ',', [1.125]],
     [['1,125'], ';', [1.125]],
     [['0,125'], ',', [0.125]],

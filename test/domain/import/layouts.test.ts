@@ -1,4 +1,4 @@
-import { setColumnField } from '@/domain/import/importFields';
+import { setColumnField, type Layout } from '@/domain/import/importFields';
 import { recognizeLayout } from '@/domain/import/recognizeLayout';
 
 import { DOSE_HEADER, joinLines, readFile } from '../../support/importFile';
@@ -23,6 +23,16 @@ describe('Shotsy', () => {
         recordedAt: toLocalInstant('2027-01-04T12:00'),
       },
       { content: { type: 'note', text: 'Tired' } },
+    ]);
+  });
+
+  it("adds the symptom scores to the day's note", () => {
+    const text = joinLines(
+      `${HEADER},Nausea,Heartburn,Food Noise`,
+      '2027-01-04,,,,,,,,,,Tired,4,0,2',
+    );
+    expect(readFile(text).records).toMatchObject([
+      { content: { type: 'note', text: 'Tired\nNausea: 4, Food Noise: 2' } },
     ]);
   });
 
@@ -211,7 +221,16 @@ describe('unknown headers', () => {
   });
 
   it('give each field one column and each column one field', () => {
-    const layout = { kind: 'biometric', columns: { date: 0, weight: 1 } } as const;
+    const layout: Layout = {
+      kind: 'biometric',
+      columns: { date: 0, weight: 1 },
+      symptomColumns: [],
+    };
     expect(setColumnField(layout, 0, 'weight').columns).toEqual({ weight: 0 });
+  });
+
+  it('allow several symptom columns', () => {
+    const layout: Layout = { kind: 'biometric', columns: { date: 0 }, symptomColumns: [1] };
+    expect(setColumnField(layout, 2, 'symptom').symptomColumns).toEqual([1, 2]);
   });
 });

@@ -1,3 +1,5 @@
+import type { Slot } from '../../schedule/slot';
+
 /** Lowercases, and removes accents and punctuation: `Taken_At (ISO)` becomes `taken at iso`. */
 export function normalizeKeyword(text: string): string {
   return text
@@ -12,7 +14,9 @@ export function normalizeKeyword(text: string): string {
 export function createKeywordMatcher<Value extends string>(
   spellingsByValue: Record<Value, string>,
 ): (text: string) => Value | undefined {
-  const toKey = (text: string) => normalizeKeyword(text).replaceAll(' ', '');
+  // A symbol such as a tick has no letters, so it is its own key, without the emoji selector.
+  const toKey = (text: string) =>
+    normalizeKeyword(text).replaceAll(' ', '') || text.replace('\ufe0f', '').trim();
   const valuesByKey = new Map<string, Value>();
   for (const [value, spellings] of Object.entries<string>(spellingsByValue)) {
     for (const spelling of [value, ...spellings.split(',')].filter(Boolean)) {
@@ -21,3 +25,9 @@ export function createKeywordMatcher<Value extends string>(
   }
   return (text) => valuesByKey.get(text) ?? valuesByKey.get(toKey(text));
 }
+
+export const matchSlot = createKeywordMatcher<Slot>({
+  morning: 'am',
+  noon: 'midday',
+  night: 'evening, bedtime, pm',
+});

@@ -1,6 +1,7 @@
+import { DEFAULT_SLOT_TIMES } from '../../schedule/slot';
 import { DAY_MS } from '../../time/durations';
 import { addDays, buildLocalDate, isLocalDate, type LocalDate } from '../../time/localDate';
-import { createKeywordMatcher } from './keywords';
+import { createKeywordMatcher, matchSlot } from './keywords';
 
 // Every format is explicit, because Hermes rejects most strings that Node's Date accepts.
 
@@ -32,7 +33,9 @@ const DAY_MONTH_NAME =
 const MONTH_NAME_DAY = /^(\p{L}{3,})\.?[- ](\d\d?)(?:st|nd|rd|th)?(?:, ?|[- ])(\d{4})(.*)$/u;
 const SERIAL = /^([2-7]\d{4})(?:[.,](\d+))?$/;
 const TIME =
-  /^(\d\d?)(?:[:.h](\d\d)(?:[:.](\d\d)(?:[.,](\d+))?)?)? ?(?:([ap])\.? ?m\.?(?![a-z]))? ?(.*)$/i;
+  /^(\d\d?)(?:[:.h](\d\d)(?:[:.](\d\d)(?:[.,](\d+))?)?)? ?(?:([ap])\.? ?m\.?(?![a-z]))? ?(?:(?:uhr|hrs?|h)\b ?)?(.*)$/i;
+// A time has no date, but a date format makes Excel print it on day 0 and Sheets on 30 December 1899.
+const ZERO_DATE_PREFIX = /^(?:[\d/.-]+(?:1899|1900)|(?:1899|1900)[\d/.-]+) /;
 
 const matchMonth = createKeywordMatcher({
   '1': 'jan, january, januar, janv, janvier, ene, enero',
@@ -65,7 +68,7 @@ function parseDayFraction(digits: string): ParsedTime {
   return { timeOfDayMs: Math.min(secondCount * 1000, DAY_MS - 1000), zoneText: '' };
 }
 
-export function parseTime(text: string): ParsedTime | null {
+function parseTime(text: string): ParsedTime | null {
   const fractionDigits = /^0[.,](\d{3,}|5|[27]5)$/.exec(text)?.[1];
   if (fractionDigits) return parseDayFraction(fractionDigits);
 
@@ -77,6 +80,14 @@ export function parseTime(text: string): ParsedTime | null {
   const hourOfDay = meridiem ? (hour % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0) : hour;
   const millisecond = Number(fraction.padEnd(3, '0').slice(0, 3));
   return { timeOfDayMs: ((hourOfDay * 60 + minute) * 60 + second) * 1000 + millisecond, zoneText };
+}
+
+/** Reads a cell that holds only a time, which can also be `0800` or a word such as `Morning`. */
+export function parseTimeCell(text: string): ParsedTime | null {
+  const time = parseTime(text.replace(ZERO_DATE_PREFIX, '').replace(/^(\d\d)(\d\d)$/, '$1:$2'));
+  if (time) return time;
+  const slot = matchSlot(text);
+  return slot ? parseTime(DEFAULT_SLOT_TIMES[slot]) : null;
 }
 
 /** The order that `text` proves, or that its points imply; null when it does neither. */

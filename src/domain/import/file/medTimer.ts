@@ -1,4 +1,4 @@
-import type { SpreadsheetRow } from './splitRows';
+import type { SpreadsheetRow, Table } from './splitRows';
 
 const ENGLISH_HEADERS = [
   'Reminded',
@@ -37,7 +37,7 @@ function joinNoteCells(row: SpreadsheetRow): SpreadsheetRow {
 }
 
 /** MedTimer quotes nothing, so a semicolon or line break in a note splits its row. */
-export function repairMedTimerTable(rows: readonly SpreadsheetRow[]) {
+export function repairMedTimerTable(rows: readonly SpreadsheetRow[]): Table {
   const joinedRows: SpreadsheetRow[] = [];
   for (const row of rows) {
     const previousRow = joinedRows.at(-1);

@@ -2,16 +2,19 @@ import { MAX_SPREADSHEET_ROWS } from '../../limits';
 import { UserError } from '../../UserError';
 import { findUnitInHeader } from '../cells/units';
 import { countKnownHeaders, recognizeLayout } from '../recognizeLayout';
+import { mergeDateHeadings } from './dateHeadings';
 import { decodeSpreadsheet } from './decodeSpreadsheet';
 import { isMedTimerHeader, repairMedTimerTable } from './medTimer';
-import { splitRows, type SpreadsheetRow } from './splitRows';
+import { splitRows, type SpreadsheetRow, type Table } from './splitRows';
+import {
+  isDateGridHeader,
+  isMarkerGridHeader,
+  unpivotDateGrid,
+  unpivotMarkerGrid,
+} from './wideLabSheet';
 
-export interface Spreadsheet {
+export interface Spreadsheet extends Table {
   delimiter: string;
-  /** Empty strings when the file has no header row. */
-  headers: string[];
-  /** The data rows below the header. */
-  rows: SpreadsheetRow[];
 }
 
 const DELIMITERS = [',', ';', '\t'];
@@ -27,6 +30,7 @@ function scoreHeader({ cells }: SpreadsheetRow): number {
   const filledCellCount = cells.filter(Boolean).length;
   const isRecognized = isMedTimerHeader(cells) || recognizeLayout(cells) !== null;
   if (isRecognized) return 1_000_000 + countKnownHeaders(cells) * 1_000 + filledCellCount;
+  if (isDateGridHeader(cells) || isMarkerGridHeader(cells)) return 1_000 + filledCellCount;
   return cells.some((cell) => DATE_CELL_PATTERN.test(cell)) ? 0 : filledCellCount;
 }
 
@@ -72,20 +76,30 @@ function assertRowCount(rowCount: number): void {
   });
 }
 
+function mergeUnitRow({ headers, rows }: Table): Table {
+  const [firstRow] = rows;
+  if (!firstRow || !isUnitRow(firstRow)) return { headers, rows };
+  const headersWithUnits = headers.map((name, index) =>
+    firstRow.cells[index] && !findUnitInHeader(name) ? `${name} (${firstRow.cells[index]})` : name,
+  );
+  return { headers: headersWithUnits, rows: rows.slice(1) };
+}
+
+/** Gives the table one header row, and rows that can each be read on their own. */
+function normalizeTable({ headers, rows }: Table): Table {
+  if (isMedTimerHeader(headers)) return repairMedTimerTable(rows);
+  if (isDateGridHeader(headers)) return unpivotDateGrid({ headers, rows });
+  const table = mergeUnitRow({ headers, rows: mergeDateHeadings(rows) });
+  return isMarkerGridHeader(table.headers) ? unpivotMarkerGrid(table) : table;
+}
+
 function splitTable(text: string): Spreadsheet {
   const { delimiter, header, columnCount } = findHeader(text);
   const headers = header?.cells ?? Array<string>(columnCount).fill('');
   const rows = splitRows(text, delimiter).filter(
     (row) => row.lineNumber > (header?.lineNumber ?? 0) && isDataRow(row, headers),
   );
-  if (isMedTimerHeader(headers)) return { delimiter, ...repairMedTimerTable(rows) };
-
-  const [firstRow] = rows;
-  if (!firstRow || !isUnitRow(firstRow)) return { delimiter, headers, rows };
-  const headersWithUnits = headers.map((name, index) =>
-    firstRow.cells[index] && !findUnitInHeader(name) ? `${name} (${firstRow.cells[index]})` : name,
-  );
-  return { delimiter, headers: headersWithUnits, rows: rows.slice(1) };
+  return { delimiter, ...normalizeTable({ headers, rows }) };
 }
 
 /** Finds the table in a file. Throws a `UserError` when the file as a whole cannot be read. */

@@ -7,6 +7,13 @@ export interface SpreadsheetRow {
   cells: string[];
 }
 
+export interface Table {
+  /** Empty strings when the file has no header row. */
+  headers: string[];
+  /** The data rows below the header. */
+  rows: SpreadsheetRow[];
+}
+
 /**
  * Papa Parse reads a quote after a space as text, and lets an unmatched quote consume the rest of
  * the file. This removes such spaces and makes an unmatched quote part of its cell's text.

@@ -1,7 +1,7 @@
 import type { Biometric } from '../../biometrics/biometric';
 import type { BiometricRecord } from '../importRecord';
 import { classifyEntries, createStoredRecordFilter } from './classifyEntries';
-import { deriveDatedId } from './deriveId';
+import { createTimedIdDeriver } from './deriveId';
 import type { PlannedEntry, StoredData } from './importPlan';
 
 function getMeasuredText(biometric: Biometric): string {
@@ -16,9 +16,10 @@ export function planBiometrics(
   stored: StoredData,
 ): PlannedEntry<Biometric>[] {
   if (records.length === 0) return [];
+  const deriveTimedId = createTimedIdDeriver();
   const candidates = records.map((record) => {
     const { content, recordedAt, localDate, utcOffsetMinutes } = record;
-    const id = deriveDatedId(recordedAt, 'biometric', content.type);
+    const id = deriveTimedId(recordedAt, 'biometric', content.type);
     const row: Biometric = { ...content, id, recordedAt, localDate, utcOffsetMinutes };
     return { record, row };
   });

@@ -3,7 +3,7 @@ import { groupBy } from '../../groupBy';
 import { HOUR_MS } from '../../time/durations';
 import type { DoseRecord } from '../importRecord';
 import { classifyEntries, createStoredRecordFilter, haveEqualFields } from './classifyEntries';
-import { deriveDatedId } from './deriveId';
+import { createTimedIdDeriver } from './deriveId';
 import type { PlannedEntry, StoredData } from './importPlan';
 import type { ResolvedCompound } from './resolveCompounds';
 
@@ -51,11 +51,12 @@ export function planDoses(
   resolveSite: (record: DoseRecord) => string | null,
 ): PlannedEntry<DoseLog>[] {
   if (records.length === 0) return [];
+  const deriveTimedId = createTimedIdDeriver();
   const candidates = records.map((record) => {
     const { nameKey, compound } = resolveCompound(record);
     const row: DoseLog = {
       // The name is hashed because a compound's id can differ between devices.
-      id: deriveDatedId(record.takenAt, 'dose', nameKey, record.unit, record.amountMicros),
+      id: deriveTimedId(record.takenAt, 'dose', nameKey, record.unit, record.amountMicros),
       compoundId: compound.id,
       scheduleVersionId: null,
       scheduledDate: record.scheduledDate,

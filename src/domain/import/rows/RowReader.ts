@@ -5,7 +5,7 @@ import { HOUR_MS } from '../../time/durations';
 import type { LocalDate } from '../../time/localDate';
 import { createAmbiguity, type Ambiguity, type AmbiguityTopic } from '../ambiguity';
 import { createKeywordMatcher } from '../cells/keywords';
-import { parseDateTime, parseTime, type ParsedTime } from '../cells/parseDateTime';
+import { parseDateTime, parseTimeCell, type ParsedTime } from '../cells/parseDateTime';
 import { parseQuantity, type Quantity } from '../cells/parseQuantity';
 import { resolveInstant, type ZonedInstant } from '../cells/resolveInstant';
 import { matchUnit, type Unit } from '../cells/units';
@@ -28,7 +28,7 @@ export function rejectRow(reason: string): never {
 const MAX_QUOTED_LENGTH = 40;
 const NOON: ParsedTime = { timeOfDayMs: 12 * HOUR_MS, zoneText: '' };
 
-const matchBoolean = createKeywordMatcher({ true: 'yes, y, 1, x', false: 'no, n, 0' });
+const matchBoolean = createKeywordMatcher({ true: 'yes, y, 1, x, ✓, ✔, ✅', false: 'no, n, 0' });
 
 function quoteCell(text: string): string {
   return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
@@ -51,10 +51,13 @@ export class RowReader {
     return this.file.columns[field] !== undefined;
   }
 
+  getRawCell(columnIndex: number | undefined): string {
+    return columnIndex === undefined ? '' : (this.row.cells[columnIndex] ?? '');
+  }
+
   /** Empty when the cell is, or when the file has no such column. */
   getCell(field: ImportField): string {
-    const columnIndex = this.file.columns[field];
-    return columnIndex === undefined ? '' : unescapeFormula(this.row.cells[columnIndex] ?? '');
+    return unescapeFormula(this.getRawCell(this.file.columns[field]));
   }
 
   requireCell(field: ImportField): string {
@@ -148,7 +151,9 @@ export class RowReader {
   getTime(field: ImportField): ParsedTime | null {
     const text = this.getCell(field);
     if (text === '') return null;
-    return parseTime(text) ?? this.rejectCell(field, 'is not a valid time. Write it like 20:00');
+    return (
+      parseTimeCell(text) ?? this.rejectCell(field, 'is not a valid time. Write it like 20:00')
+    );
   }
 
   /** A date without a time becomes local noon, which stays on that date in nearby zones. */

@@ -10,7 +10,12 @@ import type { ImportField, Layout } from '../importFields';
 export interface FileContext {
   spreadsheet: Spreadsheet;
   columns: Layout['columns'];
+  symptomColumns: Layout['symptomColumns'];
   answers: ImportAnswers;
+  /** The distinct values of the person column, which a shared scale or cuff writes. */
+  personNames: string[];
+  /** Whether an empty cell in the status column is a box that was left unticked. */
+  hasTickColumn: boolean;
   headerUnits: (Unit | undefined)[];
   /** The zone of a time that states none: `UTC` when a header says so, otherwise empty. */
   defaultZoneText: string;
@@ -28,17 +33,22 @@ function computeOnce<Value>(compute: () => Value): () => Value {
   return () => (result ??= { value: compute() }).value;
 }
 
-/** Dates with points are day-first wherever they are customary, unless the file proves otherwise. */
-function inferDateOrder(texts: readonly string[], header: string): DateOrder | null {
+/** Points alone prove no order. With semicolons they show a European locale, which is day-first. */
+function inferDateOrder(
+  texts: readonly string[],
+  header: string,
+  delimiter: string,
+): DateOrder | null {
   const hints = new Set(texts.map(findDateOrderHint));
   if (hints.has('dayFirst')) return hints.has('monthFirst') ? null : 'dayFirst';
   if (hints.has('monthFirst') || /\bmm?\W?dd?\W?yy/i.test(header)) return 'monthFirst';
-  return hints.has('dotted') || /\bdd?\W?mm?\W?yy/i.test(header) ? 'dayFirst' : null;
+  const isEuropean = hints.has('dotted') && delimiter === ';';
+  return isEuropean || /\bdd?\W?mm?\W?yy/i.test(header) ? 'dayFirst' : null;
 }
 
 export function createFileContext(
   spreadsheet: Spreadsheet,
-  { columns }: Layout,
+  { columns, symptomColumns }: Layout,
   answers: ImportAnswers,
 ): FileContext {
   const { headers, rows, delimiter } = spreadsheet;
@@ -54,13 +64,17 @@ export function createFileContext(
   return {
     spreadsheet,
     columns,
+    symptomColumns,
     answers,
+    personNames: [...new Set(listCells(['person']))].filter(Boolean),
+    hasTickColumn: !/status/i.test(getHeader('status')) && listCells(['status']).some(Boolean),
     headerUnits: headers.map(findUnitInHeader),
     defaultZoneText: /(^|[\W_])utc\b/i.test(`${getHeader('date')} ${getHeader('time')}`)
       ? 'UTC'
       : '',
     getDateOrder: computeOnce(
-      () => answers.dateOrder ?? inferDateOrder(listCells(DATE_FIELDS), getHeader('date')),
+      () =>
+        answers.dateOrder ?? inferDateOrder(listCells(DATE_FIELDS), getHeader('date'), delimiter),
     ),
     getDecimalSeparator: computeOnce(
       () =>

@@ -1,29 +1,24 @@
 import { toMicros } from '../../amount/micros';
 import { DOSE_UNITS } from '../../compound/compound';
 import type { DoseLogStatus } from '../../dose/doseLog';
-import type { Slot } from '../../schedule/slot';
-import { createKeywordMatcher } from '../cells/keywords';
+import { createKeywordMatcher, matchSlot } from '../cells/keywords';
 import type { ImportField } from '../importFields';
 import type { DoseRecord } from '../importRecord';
-import type { RowReader } from './RowReader';
+import { rejectRow, type RowReader } from './RowReader';
 
 const NAME_AND_AMOUNT_PATTERN = /^(.*?[^\s\d.,]\d*)[\s,]+\(?([\d.,]+(?: \d{3})?\s?\p{L}+)\)?$/u;
 
 const matchStatus = createKeywordMatcher<DoseLogStatus>({
-  taken: 'yes, y, true, 1, x, done, completed, injected, logged',
-  skipped: 'no, n, false, 0, skip, missed, not taken',
-});
-
-export const matchSlot = createKeywordMatcher<Slot>({
-  morning: 'am',
-  noon: 'midday',
-  night: 'evening, bedtime, pm',
+  taken: 'yes, y, true, 1, x, ✓, ✔, ✅, done, completed, injected, logged',
+  skipped: 'no, n, false, 0, ✗, ✘, ❌, skip, missed, not taken',
 });
 
 /** `text` replaces the cell when the amount is only part of it. */
 export function readAmount(row: RowReader, field: ImportField, text?: string) {
   const { value, unitText } = row.getQuantity(field, text);
-  const unitCell = row.hasColumn('unit') ? row.getCell('unit') : undefined;
+  // A "Units" column of numbers holds the marks on the syringe, not the unit of the amount.
+  const hasUnitCell = row.hasColumn('unit') && !/^[\d.,]+$/.test(row.getCell('unit'));
+  const unitCell = hasUnitCell ? row.getCell('unit') : undefined;
   return {
     amountMicros: toMicros(value) ?? row.rejectCell(field, 'has more than 6 decimal places'),
     unit: row.getUnit(field, DOSE_UNITS, 'doseUnit', { unitText, unitCell }),
@@ -42,14 +37,27 @@ function readCompoundAndAmount(row: RowReader) {
   return { compound, amount: readAmount(row, 'compound', amountText) };
 }
 
+/** A sheet can list planned doses in advance. Logging one, even as skipped, would end its reminder. */
+function readStatus(row: RowReader): DoseLogStatus | null {
+  if (row.getBoolean('isSkipped')) return 'skipped';
+  if (row.file.hasTickColumn && /^(false)?$/i.test(row.getCell('status'))) {
+    rejectRow('This dose is not ticked as taken. Write yes, or no if you skipped it.');
+  }
+  return row.getKeyword('status', matchStatus, 'taken or skipped');
+}
+
+export function hasDose(row: RowReader): boolean {
+  return row.getCell('compound') !== '' || row.getCell('amount') !== '';
+}
+
 /** Returns null for a row without a dose, such as a day on which only weight was recorded. */
 export function readDose(row: RowReader): DoseRecord | null {
-  if (row.getCell('compound') === '' && row.getCell('amount') === '') return null;
+  if (!hasDose(row)) return null;
   // MedTimer leaves the time empty for a reminder that was not taken.
   const isUnanswered = row.getCell('date') === '' && row.getCell('remindedAt') !== '';
   const { zonedInstant } = row.getInstant(isUnanswered ? 'remindedAt' : 'date');
   const { compound, amount } = readCompoundAndAmount(row);
-  const status = row.getKeyword('status', matchStatus, 'taken or skipped');
+  const status = readStatus(row);
   const slot = row.getKeyword('slot', matchSlot, 'morning, noon or night');
   return {
     kind: 'dose',

@@ -2,11 +2,11 @@ import { COMPOUND_COLORS } from '../../compound/compound';
 import { scheduleDefinitionSchema } from '../../schedule/scheduleRules';
 import type { ScheduleType, SlotsByWeekday } from '../../schedule/scheduleVersion';
 import { SLOTS, type Slot } from '../../schedule/slot';
-import type { Weekday } from '../../time/localDate';
-import { createKeywordMatcher, normalizeKeyword } from '../cells/keywords';
+import { getWeekday, type LocalDate, type Weekday } from '../../time/localDate';
+import { createKeywordMatcher, matchSlot, normalizeKeyword } from '../cells/keywords';
 import { IMPORT_FIELDS, type ImportField } from '../importFields';
 import type { ProtocolRecord } from '../importRecord';
-import { matchSlot, readAmount } from './readDose';
+import { readAmount } from './readDose';
 import { rejectRow, type RowReader } from './RowReader';
 
 const matchScheduleType = createKeywordMatcher<ScheduleType>({
@@ -35,7 +35,10 @@ function listWords(row: RowReader, field: ImportField): string[] {
 }
 
 /** Reads `Mon Thu`, or with a time of day for each, `Mon (morning) Thu (night)`. */
-function readWeekdays(row: RowReader) {
+function readWeekdays(row: RowReader, startDate: LocalDate) {
+  if (row.getCell('weekdays') === '' && /^weekly$/i.test(row.getCell('scheduleType'))) {
+    return { weekdays: [getWeekday(startDate)] };
+  }
   if (/\w\s*[-–]\s*\w/.test(row.getCell('weekdays'))) {
     row.rejectCell('weekdays', 'must name each day, like Mon Tue Wed');
   }
@@ -51,7 +54,10 @@ function readWeekdays(row: RowReader) {
 }
 
 function readSlots(row: RowReader): Slot[] {
-  return listWords(row, 'slots').map(
+  const words = row.hasColumn('slots')
+    ? listWords(row, 'slots')
+    : [row.file.answers.slot ?? row.askUser('slot', row.getCell('scheduleType'))];
+  return words.map(
     (word) => matchSlot(word) ?? row.rejectCell('slots', 'must list morning, noon or night'),
   );
 }
@@ -78,17 +84,18 @@ function readSchedule(row: RowReader, doseMicros: number): ProtocolRecord['sched
     'daily, weekdays, everyN, onOff, window or singleRun',
   );
   const statedEffectiveDate = row.getDate('effectiveDate');
-  const startDate = row.getDate('startDate') ?? statedEffectiveDate;
-  if (!type && !startDate) return null;
+  const statedStartDate = row.getDate('startDate') ?? statedEffectiveDate;
+  if (!type && !statedStartDate) return null;
+  const startDate = statedStartDate ?? row.requireCell('startDate');
 
   const result = scheduleDefinitionSchema.safeParse({
     type: type ?? row.requireCell('scheduleType'),
     doseMicros,
-    startDate: startDate ?? row.requireCell('startDate'),
+    startDate,
     endDate: row.getDate('endDate'),
     slots: readSlots(row),
     slotTimes: readSlotTimes(row),
-    ...readWeekdays(row),
+    ...readWeekdays(row, startDate),
     everyN: readDayCount(row, 'everyN'),
     onDays: readDayCount(row, 'onDays'),
     offDays: readDayCount(row, 'offDays'),
