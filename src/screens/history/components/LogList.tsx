@@ -1,23 +1,18 @@
-import { FlashList } from '@shopify/flash-list';
 import List from 'lucide-react-native/icons/list';
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { ListSection } from '@/components/list/ListSection';
 import { Notice } from '@/components/Notice';
 import { QueryContent } from '@/components/QueryContent';
 import type { Compound } from '@/domain/compound/compound';
 import { groupBy } from '@/domain/groupBy';
 import { PAGE_CONTENT_STYLE } from '@/layouts/Page.layout';
-import { formatLongDate } from '@/lib/formatDate';
 import { getErrorMessage } from '@/store/errors';
 import { useListLogPagesInfiniteQuery } from '@/store/history.api';
-import { useTodayDate } from '@/store/hooks';
 
-import { DuplicateNotice } from './DuplicateNotice';
-import { EntryRow } from './EntryRow';
+import { LogDay } from './LogDay';
 
 interface LogListProps {
   compounds: Compound[];
@@ -29,7 +24,6 @@ interface LogListProps {
 
 /** Every log, newest first, with one card for each day. */
 export function LogList({ compounds, compoundId, header, onLogDose }: LogListProps) {
-  const today = useTodayDate();
   const query = useListLogPagesInfiniteQuery({ compoundId });
   const pages = query.currentData?.pages;
   const days = useMemo(
@@ -38,24 +32,17 @@ export function LogList({ compounds, compoundId, header, onLogDose }: LogListPro
   );
 
   return (
-    <FlashList
+    <FlatList
       data={days}
       keyExtractor={([date]) => date}
       contentContainerStyle={PAGE_CONTENT_STYLE}
-      // The default keeps the visible rows in place, which would hide a log added at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={6}
+      windowSize={7}
       onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
       onEndReachedThreshold={1}
       ListHeaderComponent={<View className="gap-3 pb-3">{header}</View>}
       renderItem={({ item: [date, entries] }) => (
-        <View className="gap-3 pb-3">
-          <ListSection title={date === today ? 'Today' : formatLongDate(date, today)}>
-            {entries.map((entry) => (
-              <EntryRow key={entry.key} entry={entry} compounds={compounds} />
-            ))}
-          </ListSection>
-          <DuplicateNotice entries={entries} />
-        </View>
+        <LogDay date={date} entries={entries} compounds={compounds} />
       )}
       ListEmptyComponent={
         <QueryContent query={{ ...query, data: pages }}>
