@@ -58,6 +58,13 @@ describe('exportSpreadsheet', () => {
     expect(getSharedLines()[1]).toContain(`,"'${note}",`);
   });
 
+  it('keeps 5.3 as text where a spreadsheet would take it for a date', async () => {
+    context.locale.settings.decimalSeparator = ',';
+    await importFile(context, joinLines('date,marker,value', '2027-01-01,A,5.3'));
+    await exportSpreadsheet(context, 'lab');
+    expect(getSharedLines()[1]).toContain(`;"'5.3";`);
+  });
+
   it('writes only the version in force for each effective date', async () => {
     const { id } = seedCompound(context);
     seedVersion(context, id, { doseMicros: 2_000_000, validFrom: '2027-01-01T00:00:00.000Z' });

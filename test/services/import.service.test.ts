@@ -112,6 +112,15 @@ describe('a dose close to an equal one', () => {
   });
 
   it.each([
+    ['2027-01-01T20:00', 'probable'],
+    ['2027-01-02T08:00', 'new'],
+  ])('without a time, and with a log at %s, is %s', async (localTime, expectedStatus) => {
+    seedImportedDose(context, seedCompound(context).id, localTime);
+    const plan = await previewFile(context, DOSE_FILE.replace(/[T ]08:00[^,]*/, ''));
+    expect(listStatuses(plan)).toEqual([expectedStatus]);
+  });
+
+  it.each([
     [[], 1],
     [[2], 2],
   ])('with lines %j ticked leaves %i logs', async (lineNumbers, expectedCount) => {

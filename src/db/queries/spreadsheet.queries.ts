@@ -1,4 +1,4 @@
-import { between, count, eq, or, sql, type SQL } from 'drizzle-orm';
+import { between, count, eq, or, type SQL } from 'drizzle-orm';
 import type { AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { RecordKind } from '@/domain/import/importRecord';
@@ -20,8 +20,7 @@ function matchFilter(
   if (!filter) return undefined;
   return or(
     between(positionColumn, filter.start, filter.end),
-    // One JSON parameter, since a file can hold more ids than a statement has parameters.
-    sql`${idColumn} in (select value from json_each(${JSON.stringify(filter.ids ?? [])}))`,
+    filter.idRange && between(idColumn, filter.idRange.start, filter.idRange.end),
   );
 }
 

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import type { DecimalSeparator } from '../amount/parseDecimal';
-import { EVALUATED_TEXT_PATTERN } from '../import/formulaEscape';
+import { EVALUATED_TEXT_PATTERNS } from '../import/formulaEscape';
 import type { RecordKind } from '../import/importRecord';
 import { MAX_SPREADSHEET_BYTES, MAX_SPREADSHEET_ROWS } from '../limits';
 import { splitIntoChunks } from '../splitIntoChunks';
@@ -21,7 +21,10 @@ function serializeRows(kind: RecordKind, rows: readonly Row[], separator: Decima
     typeof cell === 'number' ? String(cell).replace('.', separator) : (cell ?? '');
   const text = Papa.unparse(
     { fields, data: rows.map((row) => fields.map((field) => toText(row[field]))) },
-    { delimiter: separator === ',' ? ';' : ',', escapeFormulae: EVALUATED_TEXT_PATTERN },
+    {
+      delimiter: separator === ',' ? ';' : ',',
+      escapeFormulae: EVALUATED_TEXT_PATTERNS[separator],
+    },
   );
   return new TextEncoder().encode(`${BYTE_ORDER_MARK}${text}\r\n`);
 }

@@ -1,10 +1,16 @@
-/**
- * Text that a spreadsheet would evaluate: a formula, or a short range such as `4-10`, which it
- * turns into a date. Apostrophes that the user typed before it match too, so escaping is reversible.
- */
-export const EVALUATED_TEXT_PATTERN = /^'*(?:[=+\-@]|\d\d? ?- ?\d\d?$)/;
+import type { DecimalSeparator } from '../amount/parseDecimal';
 
-/** Removes the apostrophe that export puts before text matching `EVALUATED_TEXT_PATTERN`. */
+/**
+ * Text that a spreadsheet would evaluate, by its decimal separator: a formula, a short range such
+ * as `4-10` and, with decimal commas, a lab value such as `5.3`. It turns the last two into dates.
+ * Apostrophes that the user typed before any of them match too, so escaping is reversible.
+ */
+export const EVALUATED_TEXT_PATTERNS: Record<DecimalSeparator, RegExp> = {
+  '.': /^'*(?:[=+\-@]|\d\d? ?- ?\d\d?$)|^'+\d+\.\d+$/,
+  ',': /^'*(?:[=+\-@]|\d\d? ?- ?\d\d?$|\d+\.\d+$)/,
+};
+
+/** Removes the apostrophe that export puts before such text. */
 export function unescapeFormula(cell: string): string {
-  return cell.startsWith("'") && EVALUATED_TEXT_PATTERN.test(cell) ? cell.slice(1) : cell;
+  return cell.startsWith("'") && EVALUATED_TEXT_PATTERNS[','].test(cell) ? cell.slice(1) : cell;
 }

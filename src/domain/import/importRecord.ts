@@ -29,6 +29,8 @@ export interface DoseRecord extends Omit<
   kind: 'dose';
   lineNumber: number;
   compound: string;
+  /** False when the row gives only a date, and `takenAt` is its noon. */
+  hasTime: boolean;
 }
 
 export interface BiometricRecord extends Pick<

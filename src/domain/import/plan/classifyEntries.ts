@@ -1,5 +1,5 @@
 import type { ImportRecord } from '../importRecord';
-import type { PlannedEntry, StoredRecordFilter } from './importPlan';
+import type { PlannedEntry, StoredRecordFilter, TextRange } from './importPlan';
 
 interface Candidate<Row> {
   record: ImportRecord;
@@ -15,17 +15,22 @@ export function haveEqualFields<Row>(left: Row, right: Row, fields: readonly (ke
   return fields.every((field) => left[field] === right[field]);
 }
 
+function findRange(texts: readonly string[]): TextRange {
+  const [firstText = ''] = texts;
+  return {
+    start: texts.reduce((min, text) => (text < min ? text : min), firstText),
+    end: texts.reduce((max, text) => (text > max ? text : max), firstText),
+  };
+}
+
 /** `getPosition` returns a date or an instant. */
 export function createStoredRecordFilter<Row extends { id: string }>(
   candidates: readonly Candidate<Row>[],
   getPosition: (row: Row) => string,
 ): StoredRecordFilter {
-  const positions = candidates.map(({ row }) => getPosition(row));
-  const [firstPosition = ''] = positions;
   return {
-    start: positions.reduce((min, position) => (position < min ? position : min), firstPosition),
-    end: positions.reduce((max, position) => (position > max ? position : max), firstPosition),
-    ids: candidates.map(({ row }) => row.id),
+    ...findRange(candidates.map(({ row }) => getPosition(row))),
+    idRange: findRange(candidates.map(({ row }) => row.id)),
   };
 }
 

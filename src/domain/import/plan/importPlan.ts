@@ -9,7 +9,7 @@ import type { ImportRecord, RejectedRow } from '../importRecord';
 
 /**
  * `conflict` is a duplicate whose content differs. `probable` is a dose within an hour of an equal
- * stored one; it is imported only when the user includes it.
+ * stored one, or on its day if the row has no time; it is imported only when the user includes it.
  */
 export type EntryStatus = 'new' | 'duplicate' | 'conflict' | 'probable';
 
@@ -68,11 +68,15 @@ export interface ImportPlan {
   ambiguities: Ambiguity[];
 }
 
-/** Selects stored records that lie in the inclusive range, or that have one of `ids`. */
-export interface StoredRecordFilter {
+/** Both ends are inclusive. */
+export interface TextRange {
   start: string;
   end: string;
-  ids?: string[];
+}
+
+/** Selects stored records whose date or instant lies in the range, or whose id lies in `idRange`. */
+export interface StoredRecordFilter extends TextRange {
+  idRange?: TextRange;
 }
 
 export interface StoredData {

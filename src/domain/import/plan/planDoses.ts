@@ -1,6 +1,6 @@
 import type { DoseLog } from '../../dose/doseLog';
 import { groupBy } from '../../groupBy';
-import { HOUR_MS } from '../../time/durations';
+import { DAY_MS, HOUR_MS } from '../../time/durations';
 import type { DoseRecord } from '../importRecord';
 import { classifyEntries, createStoredRecordFilter, haveEqualFields } from './classifyEntries';
 import { createTimedIdDeriver } from './deriveId';
@@ -15,6 +15,10 @@ const isSameContent = (left: DoseLog, right: DoseLog) =>
 function getHourKey({ compoundId, amountMicros, status, takenAt }: DoseLog, hourOffset = 0) {
   const hourNumber = Math.floor(Date.parse(takenAt) / HOUR_MS) + hourOffset;
   return `${compoundId} ${amountMicros} ${status} ${hourNumber}`;
+}
+
+function getDayKey({ compoundId, amountMicros, status, localDate }: DoseLog) {
+  return `${compoundId} ${amountMicros} ${status} ${localDate}`;
 }
 
 function shiftInstant(instant: string, durationMs: number): string {
@@ -37,10 +41,11 @@ function markProbableDuplicates(entries: PlannedEntry<DoseLog>[], storedLogs: Do
     [-1, 0, 1]
       .flatMap((hourOffset) => logsByHour.get(getHourKey(row, hourOffset)) ?? [])
       .some((log) => Math.abs(Date.parse(log.takenAt) - Date.parse(row.takenAt)) <= HOUR_MS);
+  const dayKeys = new Set(otherLogs.map(getDayKey));
+  const isProbable = ({ record, row }: PlannedEntry<DoseLog>) =>
+    record.kind === 'dose' && !record.hasTime ? dayKeys.has(getDayKey(row)) : hasCloseLog(row);
   return entries.map((entry) =>
-    entry.status === 'new' && hasCloseLog(entry.row)
-      ? { ...entry, status: 'probable' as const }
-      : entry,
+    entry.status === 'new' && isProbable(entry) ? { ...entry, status: 'probable' as const } : entry,
   );
 }
 
@@ -75,11 +80,11 @@ export function planDoses(
     };
     return { record, row };
   });
-  const { start, end, ids } = createStoredRecordFilter(candidates, ({ takenAt }) => takenAt);
+  const { start, end, idRange } = createStoredRecordFilter(candidates, ({ takenAt }) => takenAt);
   const storedLogs = stored.listDoseLogs({
-    start: shiftInstant(start, -HOUR_MS),
-    end: shiftInstant(end, HOUR_MS),
-    ids,
+    start: shiftInstant(start, -DAY_MS),
+    end: shiftInstant(end, DAY_MS),
+    idRange,
   });
   const entries = classifyEntries(candidates, storedLogs, { getKey, isSameContent });
   return markProbableDuplicates(entries, storedLogs);

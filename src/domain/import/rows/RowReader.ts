@@ -137,9 +137,8 @@ export class RowReader {
 
   private getDateTime(field: ImportField) {
     const text = this.requireCell(field);
-    const getDateOrder = () => this.file.getDateOrder() ?? this.askUser('dateOrder', text);
     return (
-      parseDateTime(text, getDateOrder) ??
+      parseDateTime(text, () => this.file.getDateOrder() ?? this.askUser('dateOrder', text)) ??
       this.rejectCell(field, 'is not a valid date. Write it like 2027-01-31 or 2027-01-31 08:00')
     );
   }

@@ -55,7 +55,7 @@ export function readDose(row: RowReader): DoseRecord | null {
   if (!hasDose(row)) return null;
   // MedTimer leaves the time empty for a reminder that was not taken.
   const isUnanswered = row.getCell('date') === '' && row.getCell('remindedAt') !== '';
-  const { zonedInstant } = row.getInstant(isUnanswered ? 'remindedAt' : 'date');
+  const { zonedInstant, hasTime } = row.getInstant(isUnanswered ? 'remindedAt' : 'date');
   const { compound, amount } = readCompoundAndAmount(row);
   const status = readStatus(row);
   const slot = row.getKeyword('slot', matchSlot, 'morning, noon or night');
@@ -64,6 +64,7 @@ export function readDose(row: RowReader): DoseRecord | null {
     lineNumber: row.lineNumber,
     compound,
     takenAt: zonedInstant.instant,
+    hasTime,
     localDate: zonedInstant.localDate,
     utcOffsetMinutes: zonedInstant.utcOffsetMinutes,
     amountMicros: amount.amountMicros,

@@ -67,7 +67,7 @@ export function ProbableSection({ entries, includedLineNumbers, onChange }: Prob
   return (
     <PagedSection
       title="Probably logged already"
-      footer="You logged the same dose within an hour of each. Tick one to import it anyway."
+      footer="You logged the same dose at about that time, or on that day. Tick one to import it anyway."
       items={entries}
       renderItem={({ record }) => {
         const { title, detail } = describeRecord(record, formatter);
