@@ -6,7 +6,7 @@ import type { Table } from './splitRows';
 
 // People keep labs in a grid of markers by dates. These functions give it one result per row.
 
-const NAME_AND_UNIT_PATTERN = /^(.+?)\s*[([]([^([]*[/%][^([]*)[)\]]$/;
+const NAME_AND_UNIT_PATTERN = /^(.+?)\s*[(（[]([^(（[]*[/%][^(（[]*)[)）\]]$/;
 
 /** Splits `Estradiol (pg/mL)`. Other brackets, as in `Lp(a)`, are part of the name. */
 function splitMarkerLabel(label: string): [name: string, unit: string] {
