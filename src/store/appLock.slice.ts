@@ -1,12 +1,17 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+/** `suspended` is the time behind a system screen, until the return shows whether it timed out. */
+type LockStatus = 'locked' | 'suspended' | 'unlocked';
+
 export const appLockSlice = createSlice({
   name: 'appLock',
-  initialState: { isUnlocked: false },
+  initialState: 'locked' as LockStatus,
   reducers: {
-    appLocked: () => ({ isUnlocked: false }),
-    appUnlocked: () => ({ isUnlocked: true }),
+    appLocked: (): LockStatus => 'locked',
+    appUnlocked: (): LockStatus => 'unlocked',
+    appSuspended: (status) => (status === 'unlocked' ? 'suspended' : status),
+    appResumed: (status) => (status === 'suspended' ? 'unlocked' : status),
   },
 });
 
-export const { appLocked, appUnlocked } = appLockSlice.actions;
+export const { appLocked, appUnlocked, appSuspended, appResumed } = appLockSlice.actions;

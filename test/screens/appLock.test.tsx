@@ -1,9 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
+import { App } from '@/App';
+import { doseLogs } from '@/db/schema/doseLogs';
 import { MINUTE_MS } from '@/domain/time/durations';
 import { getPreferences, updatePreferences } from '@/services/preferences.service';
 
+import { respondToNotification } from '../support/notificationHelpers';
+import { reconcileDoseReminders } from '../support/reminderHelpers';
 import { flushUpdates, press, renderApp, reopenApp } from '../support/renderApp';
+import { seedScheduledCompound } from '../support/scheduledDoseBuilders';
 
 const LOCK_TITLE = 'Vialnote is locked';
 
@@ -67,6 +72,30 @@ describe('app lock', () => {
     context.appLifecycle.hasSystemScreen = true;
     await reopenApp(context, new Date(context.clock.getNow().getTime() + 6 * MINUTE_MS));
     expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
+  });
+
+  it('locks when the app is rendered again in a process that kept running', async () => {
+    const { context, store } = await renderWithLock('success');
+    await screen.findByRole('tab', { name: 'Today' });
+    context.deviceLock.result = 'failed';
+    screen.unmount();
+    render(<App store={store} />);
+    await flushUpdates();
+    expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
+  });
+
+  it('withholds a notification action that arrives after a picker timed out', async () => {
+    const context = await renderUnlockedApp();
+    seedScheduledCompound(context);
+    const [request] = await reconcileDoseReminders(context);
+    context.appLifecycle.hasSystemScreen = true;
+    act(() => context.appLifecycle.setState('background'));
+    context.clock.setNow('2027-01-04T08:05');
+
+    await respondToNotification(context, { action: 'log', request });
+    await reopenApp(context);
+
+    expect(context.db.select().from(doseLogs).all()).toEqual([]);
   });
 
   it('hides the app-switcher preview once it is turned on', async () => {

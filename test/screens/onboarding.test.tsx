@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getPreferences } from '@/services/preferences.service';
 
+import { mockBackButton } from '../support/mockBackButton';
 import { press, renderApp } from '../support/renderApp';
 
 async function renderFreshInstall(seed?) {
@@ -25,6 +26,14 @@ describe('onboarding', () => {
     await renderFreshInstall();
     await press('Get started');
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+
+  it('returns to the previous step with the back button', async () => {
+    const pressBackButton = mockBackButton();
+    await renderFreshInstall();
+    await press('Get started');
+    await pressBackButton();
+    expect(screen.getByText('Welcome to Vialnote')).toBeOnTheScreen();
   });
 
   it('requests the notification permission', async () => {

@@ -5,6 +5,7 @@ import { BackHandler, Keyboard } from 'react-native';
 import { Button } from '@/components/Button';
 import { IconBadge } from '@/components/IconBadge';
 import { Notice } from '@/components/Notice';
+import { useBackButton } from '@/components/useBackButton';
 import { MessageLayout } from '@/layouts/Message.layout';
 import { useRequestUnlockMutation } from '@/store/appLock.api';
 import { appUnlocked } from '@/store/appLock.slice';
@@ -37,13 +38,7 @@ export function AppLockScreen() {
   }, [appLifecycle, unlock]);
 
   // Keeps Android's back button from acting on the screens below.
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useBackButton(BackHandler.exitApp);
 
   return (
     <MessageLayout

@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useAdapters, usePreferences } from '@/store/hooks';
-import { useIsAppLocked } from '@/store/useIsAppLocked';
+import { Underlay } from '@/components/overlays/Underlay';
+import { useAdapters, useAppSelector, usePreferences } from '@/store/hooks';
 
 import { AppLockScreen } from './AppLock.screen';
 import { useLockOnLeave } from './useLockOnLeave';
@@ -11,7 +11,7 @@ import { useLockOnLeave } from './useLockOnLeave';
 export function AppLockGate({ children }: { children: ReactNode }) {
   const { deviceLock } = useAdapters();
   const { isAppLockEnabled } = usePreferences();
-  const isLocked = useIsAppLocked();
+  const isLocked = useAppSelector((state) => state.appLock === 'locked') && isAppLockEnabled;
   useLockOnLeave();
 
   useEffect(() => {
@@ -22,9 +22,7 @@ export function AppLockGate({ children }: { children: ReactNode }) {
 
   return (
     <>
-      <View className="flex-1" aria-hidden={isLocked}>
-        {children}
-      </View>
+      <Underlay isCovered={isLocked}>{children}</Underlay>
       {isLocked && (
         <View className="absolute inset-0">
           <AppLockScreen />

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { MINUTE_MS } from '@/domain/time/durations';
-import { appLocked } from '@/store/appLock.slice';
+import { appLocked, appResumed, appSuspended } from '@/store/appLock.slice';
 import { useAdapters, useAppDispatch } from '@/store/hooks';
 
 /** A picker left open for longer counts as having left the app. */
@@ -14,15 +14,20 @@ export function useLockOnLeave(): void {
 
   useEffect(() => {
     let lockDeadlineMs = Infinity;
-    return appLifecycle.addListener((state) => {
+    const removeListener = appLifecycle.addListener((state) => {
       const nowMs = clock.getNow().getTime();
       if (state === 'background') {
-        if (appLifecycle.isSystemScreenOpen()) lockDeadlineMs = nowMs + SYSTEM_SCREEN_TIMEOUT_MS;
-        else dispatch(appLocked());
+        lockDeadlineMs = Math.min(lockDeadlineMs, nowMs + SYSTEM_SCREEN_TIMEOUT_MS);
+        dispatch(appLifecycle.isSystemScreenOpen() ? appSuspended() : appLocked());
       } else if (state === 'active') {
-        if (nowMs > lockDeadlineMs) dispatch(appLocked());
+        dispatch(nowMs > lockDeadlineMs ? appLocked() : appResumed());
         lockDeadlineMs = Infinity;
       }
     });
+    return () => {
+      removeListener();
+      // The store outlives an Android activity, and the next one must not open unlocked.
+      dispatch(appLocked());
+    };
   }, [appLifecycle, clock, dispatch]);
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useBackButton } from '@/components/useBackButton';
 import { useSavePreferences } from '@/components/useSavePreferences';
 import { useAdapters, useLocaleSettings } from '@/store/hooks';
 
@@ -16,6 +17,10 @@ export function OnboardingScreen({ onChooseFirstScreen }: OnboardingScreenProps)
   const { clock } = useAdapters();
   const { usesPounds } = useLocaleSettings();
   const savePreferences = useSavePreferences();
+  useBackButton(
+    () => setStep(step === 'notifications' ? 'disclaimer' : 'welcome'),
+    step !== 'welcome',
+  );
 
   function leaveWelcome(firstScreen?: FirstScreen) {
     onChooseFirstScreen(firstScreen);
