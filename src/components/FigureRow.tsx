@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import { Text, type TextTone } from './Text';
+import { FittedText } from './FittedText';
+import type { TextTone } from './Text';
 
 export interface Figure {
   value: string;
@@ -18,18 +19,12 @@ export function FigureRow({ figures }: { figures: Figure[] }) {
           accessible
           className={`flex-1 items-center gap-0.5 px-1 ${index > 0 ? 'border-l border-separator' : ''}`}
         >
-          <Text
-            tone={tone}
-            maxFontSizeMultiplier={1.3}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            className="text-center font-bold text-lg leading-6 tabular-nums"
-          >
+          <FittedText tone={tone} className="text-center font-bold text-lg leading-6 tabular-nums">
             {value}
-          </Text>
-          <Text variant="overline" maxFontSizeMultiplier={1.3} className="text-center">
+          </FittedText>
+          <FittedText variant="overline" className="text-center">
             {label}
-          </Text>
+          </FittedText>
         </View>
       ))}
     </View>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Text } from './Text';
+import { FittedText } from './FittedText';
 import { Touchable } from './Touchable';
 
 export interface ChoiceOption<Value> {
@@ -41,16 +41,13 @@ export function SegmentedControl<Value>({
             <View
               className={`grow items-center justify-center rounded-[20px] px-1 py-1 ${isSelected ? 'bg-segment' : ''}`}
             >
-              <Text
+              <FittedText
                 variant="label"
                 tone={isSelected ? 'foreground' : 'muted'}
-                maxFontSizeMultiplier={1.3}
-                numberOfLines={1}
-                adjustsFontSizeToFit
                 className="text-center"
               >
                 {option.label}
-              </Text>
+              </FittedText>
             </View>
           </Touchable>
         );
