@@ -1,9 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
-import { use, useState, type ReactNode } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { use, useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useToasts } from '@/components/overlays/ToastProvider';
 
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 
@@ -26,10 +28,19 @@ interface PageProps extends Omit<PageHeaderProps, 'onBack'> {
 export function Page({ pinned, footer, isScrollable = true, children, ...headerProps }: PageProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const toasts = useToasts();
+  const [measuredHeight, setMeasuredHeight] = useState(0);
+  const footerHeight = footer ? measuredHeight : 0;
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
+
+  useFocusEffect(
+    useCallback(() => {
+      toasts.setFooterHeight(footerHeight);
+      return () => toasts.setFooterHeight(0);
+    }, [toasts, footerHeight]),
+  );
 
   return (
     <View className="flex-1 bg-background">
@@ -37,7 +48,7 @@ export function Page({ pinned, footer, isScrollable = true, children, ...headerP
       {pinned}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={(footer ? footerHeight : 0) + 2 * PAGE_PADDING}
+          bottomOffset={footerHeight + 2 * PAGE_PADDING}
           keyboardShouldPersistTaps="handled"
           style={{ flex: 1 }}
           contentContainerStyle={[
@@ -57,7 +68,7 @@ export function Page({ pinned, footer, isScrollable = true, children, ...headerP
           <View
             className="gap-2 bg-background px-4 pt-2"
             style={{ paddingBottom: bottomInset + 8 }}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            onLayout={(event) => setMeasuredHeight(event.nativeEvent.layout.height)}
           >
             {footer}
           </View>

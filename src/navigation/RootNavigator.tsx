@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 
 import { SheetHost } from '@/components/overlays/SheetHost';
+import { useToasts } from '@/components/overlays/ToastProvider';
 import { useColor } from '@/components/useColor';
 import { OnboardingScreen } from '@/screens/onboarding/Onboarding.screen';
 import { usePreferences } from '@/store/hooks';
@@ -18,6 +19,7 @@ export function RootNavigator() {
   const { hasCompletedOnboarding } = usePreferences();
   const [firstScreen, setFirstScreen] = useState<string>();
   const background = useColor('background');
+  const { dismissSuccessToast } = useToasts();
   useAppLifecycle();
 
   if (!hasCompletedOnboarding) return <OnboardingScreen onChooseFirstScreen={setFirstScreen} />;
@@ -32,6 +34,9 @@ export function RootNavigator() {
           headerShown: false,
           animation: route.name === 'Paywall' ? 'slide_from_bottom' : 'default',
         })}
+        screenListeners={({ route }) =>
+          route.name === 'Paywall' ? { focus: dismissSuccessToast } : {}
+        }
         screenLayout={({ children }) => <SheetHost>{children}</SheetHost>}
       >
         <Stack.Screen name="Tabs" component={Tabs} />

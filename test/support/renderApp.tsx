@@ -27,7 +27,9 @@ afterEach(() => {
 
 /** Lets pending queries, mutations and their renders finish. */
 export function flushUpdates(): Promise<void> {
-  return act(() => new Promise<void>((resolve) => setTimeout(resolve)));
+  const waitForTimers = () => new Promise<void>((resolve) => setTimeout(resolve));
+  // The second wait covers the timers that a finished mutation starts.
+  return act(() => waitForTimers().then(waitForTimers));
 }
 
 /** Renders the whole app on real SQLite. */

@@ -3,7 +3,7 @@ import { use, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
-import { SheetControlsContext } from '../overlays/SheetHost';
+import { SetFocusedFieldContext } from '../overlays/useFieldScroll';
 import { useRaisedBackground } from '../surfaceLevel';
 import { Text } from '../Text';
 import { useColor } from '../useColor';
@@ -33,13 +33,15 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const inputRef = useRef<TextInput>(null);
+  const fieldRef = useRef<View>(null);
+  const setFocusedField = use(SetFocusedFieldContext);
   const [isFocused, setIsFocused] = useState(false);
-  const Input = (use(SheetControlsContext) ? BottomSheetTextInput : TextInput) as typeof TextInput;
+  const Input = (setFocusedField ? BottomSheetTextInput : TextInput) as typeof TextInput;
   const focusInput = () => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus: focusInput }));
 
   return (
-    <View className={twMerge('gap-1', className)}>
+    <View ref={fieldRef} collapsable={false} className={twMerge('gap-1', className)}>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -70,10 +72,12 @@ export function TextField({
             )}
             onFocus={(event) => {
               setIsFocused(true);
+              setFocusedField?.(fieldRef.current);
               onFocus?.(event);
             }}
             onBlur={(event) => {
               setIsFocused(false);
+              setFocusedField?.(null);
               onBlur?.(event);
             }}
             {...inputProps}

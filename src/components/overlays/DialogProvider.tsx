@@ -1,9 +1,11 @@
 import { Dialog } from 'heroui-native/dialog';
-import { createContext, use, useMemo, useState, type ReactNode } from 'react';
+import { createContext, use, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 
 import { Button, type ButtonVariant } from '../Button';
 import { IsOnSurfaceContext } from '../surfaceLevel';
+import { useToasts } from './ToastProvider';
+import { Underlay } from './Underlay';
 
 interface Question<Value> {
   title: string;
@@ -24,7 +26,7 @@ interface Dialogs {
   confirm(confirmation: Confirmation): Promise<boolean>;
 }
 
-type PendingQuestion = Question<unknown> & { resolve: (value: unknown) => void };
+type PendingQuestion = Question<unknown> & { id: number; resolve: (value: unknown) => void };
 
 export const DISCARD_CONFIRMATION: Confirmation = {
   title: 'Discard your changes?',
@@ -87,13 +89,17 @@ function QuestionDialog({ question, onAnswer }: QuestionDialogProps) {
 /** Shows one dialog at a time, in the order in which they were requested. */
 export function DialogProvider({ children }: { children: ReactNode }) {
   const [questions, setQuestions] = useState<PendingQuestion[]>([]);
+  const { dismissSuccessToast } = useToasts();
+  const nextIdRef = useRef(0);
   const currentQuestion = questions[0];
 
   const dialogs = useMemo<Dialogs>(() => {
     const choose = <Value,>(question: Question<Value>) =>
       new Promise<Value | null>((resolve) => {
         Keyboard.dismiss();
-        setQuestions((queue) => [...queue, { ...question, resolve } as PendingQuestion]);
+        dismissSuccessToast();
+        const id = nextIdRef.current++;
+        setQuestions((queue) => [...queue, { ...question, id, resolve } as PendingQuestion]);
       });
     return {
       choose,
@@ -103,7 +109,7 @@ export function DialogProvider({ children }: { children: ReactNode }) {
         return (await choose({ ...question, options })) ?? false;
       },
     };
-  }, []);
+  }, [dismissSuccessToast]);
 
   function answerQuestion(value: unknown) {
     setQuestions((queue) => queue.filter((question) => question !== currentQuestion));
@@ -112,12 +118,10 @@ export function DialogProvider({ children }: { children: ReactNode }) {
 
   return (
     <DialogsContext value={dialogs}>
-      <View className="flex-1" aria-hidden={Boolean(currentQuestion)}>
-        {children}
-      </View>
+      <Underlay isCovered={Boolean(currentQuestion)}>{children}</Underlay>
       {currentQuestion && (
         <QuestionDialog
-          key={currentQuestion.title}
+          key={currentQuestion.id}
           question={currentQuestion}
           onAnswer={answerQuestion}
         />

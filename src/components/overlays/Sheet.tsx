@@ -4,28 +4,26 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import {
-  createContext,
-  use,
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
-import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDiscardGuard } from '../form/useDiscardGuard';
 import { IconButton } from '../IconButton';
 import { IsOnSurfaceContext } from '../surfaceLevel';
 import { Text } from '../Text';
+import { useBackButton } from '../useBackButton';
 import { DISCARD_CONFIRMATION, useDialogs } from './DialogProvider';
-import { SHEET_ANIMATION_MS, useSheet } from './SheetHost';
+import { SHEET_ANIMATION_MS } from './sheetAnimation';
+import { useSheet } from './SheetHost';
+import { SetFocusedFieldContext, useFieldScroll } from './useFieldScroll';
 
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS, easing: Easing.out(Easing.cubic) };
+/** Leaves horizontal drags to the rows that scroll sideways. */
+const DRAG_THRESHOLD_Y: [number, number] = [-8, 8];
 
 // The library takes the footer as a component type, which must keep its identity between renders.
 const FooterContext = createContext<ReactNode>(null);
@@ -51,36 +49,36 @@ interface SheetProps {
   footer?: ReactNode;
   /** Asks before the user dismisses the sheet. */
   isDirty?: boolean;
+  /** false leaves vertical drags to the content, such as a picker wheel. */
+  isContentDraggable?: boolean;
   children?: ReactNode;
 }
 
 /** The frame of a bottom sheet opened with `useOpenSheet`. It is as tall as its content. */
-export function Sheet({ title, subtitle, leading, footer, isDirty = false, children }: SheetProps) {
+export function Sheet({
+  title,
+  subtitle,
+  leading,
+  footer,
+  isDirty = false,
+  isContentDraggable = true,
+  children,
+}: SheetProps) {
   const { isClosing, close } = useSheet();
   const { confirm } = useDialogs();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const { contentRef, scrollProps, setFocusedField } = useFieldScroll(footerHeight);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
   const requestClose = async () => {
     if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) close();
   };
-  // The last listener added runs first, so re-adding it would let a covered sheet take the press.
-  const requestCloseRef = useRef(requestClose);
-  useEffect(() => {
-    requestCloseRef.current = requestClose;
-  });
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        void requestCloseRef.current();
-        return true;
-      });
-      return () => subscription.remove();
-    }, []),
-  );
+  useBackButton(requestClose, useIsFocused() && !isClosing);
+  // The iOS back swipe and a tapped notification remove the screen together with its sheets.
+  useDiscardGuard(isDirty && !isClosing);
 
   useEffect(() => {
     if (isClosing) sheetRef.current?.close();
@@ -102,6 +100,7 @@ export function Sheet({ title, subtitle, leading, footer, isDirty = false, child
       role="dialog"
       aria-label={title}
       aria-modal={!isClosing}
+      collapsable={false}
       onAccessibilityEscape={requestClose}
       className="flex-1"
     >
@@ -121,18 +120,22 @@ export function Sheet({ title, subtitle, leading, footer, isDirty = false, child
             accessible={false}
             accessibilityRole="none"
             accessibilityLabel={null}
+            activeOffsetY={DRAG_THRESHOLD_Y}
             animatedIndex={animatedIndex}
             animationConfigs={ANIMATION_CONFIG}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
             footerComponent={footer ? SheetFooter : undefined}
+            enableContentPanningGesture={isContentDraggable}
             enablePanDownToClose={!isDirty}
             keyboardBlurBehavior="restore"
             topInset={insets.top + 8}
             onClose={close}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView {...scrollProps} keyboardShouldPersistTaps="handled">
               <View
+                ref={contentRef}
+                collapsable={false}
                 className="gap-3 px-4"
                 style={{ paddingBottom: footer ? footerHeight + 4 : bottomPadding }}
               >
@@ -146,7 +149,7 @@ export function Sheet({ title, subtitle, leading, footer, isDirty = false, child
                   </View>
                   <IconButton icon={X} label="Close" onPress={requestClose} />
                 </View>
-                {children}
+                <SetFocusedFieldContext value={setFocusedField}>{children}</SetFocusedFieldContext>
               </View>
             </BottomSheetScrollView>
           </BottomSheet>

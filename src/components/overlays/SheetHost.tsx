@@ -1,7 +1,9 @@
 import { createContext, use, useCallback, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
-export const SHEET_ANIMATION_MS = 240;
+import { SHEET_ANIMATION_MS } from './sheetAnimation';
+import { useToasts } from './ToastProvider';
+import { Underlay } from './Underlay';
 
 interface SheetEntry {
   id: number;
@@ -20,7 +22,7 @@ type OpenSheet = (element: ReactNode) => Promise<void>;
 
 const OpenSheetContext = createContext<OpenSheet | null>(null);
 const HasOpenSheetContext = createContext(false);
-export const SheetControlsContext = createContext<SheetControls | null>(null);
+const SheetControlsContext = createContext<SheetControls | null>(null);
 
 export function useOpenSheet(): OpenSheet {
   const openSheet = use(OpenSheetContext);
@@ -44,13 +46,18 @@ export function useSheet(): SheetControls {
  */
 export function SheetHost({ children }: { children: ReactNode }) {
   const [entries, setEntries] = useState<(SheetEntry & SheetControls)[]>([]);
+  const { dismissSuccessToast } = useToasts();
   const nextIdRef = useRef(0);
 
   const openSheet = useCallback<OpenSheet>(
     (element) =>
       new Promise((resolve) => {
         const id = nextIdRef.current++;
+        let isClosed = false;
         function close() {
+          // The library also reports the end of the animation, when another field may have focus.
+          if (isClosed) return;
+          isClosed = true;
           Keyboard.dismiss();
           setEntries((stack) =>
             stack.map((entry) => (entry.id === id ? { ...entry, isClosing: true } : entry)),
@@ -62,25 +69,28 @@ export function SheetHost({ children }: { children: ReactNode }) {
           resolve();
         }
         Keyboard.dismiss();
+        dismissSuccessToast();
         setEntries((stack) => [...stack, { id, element, isClosing: false, close }]);
       }),
-    [],
+    [dismissSuccessToast],
   );
 
   const topEntry = entries.findLast((entry) => !entry.isClosing);
   return (
     <OpenSheetContext value={openSheet}>
-      <View className="flex-1" aria-hidden={Boolean(topEntry)}>
+      <Underlay isCovered={Boolean(topEntry)}>
         <HasOpenSheetContext value={Boolean(topEntry)}>{children}</HasOpenSheetContext>
-      </View>
+      </Underlay>
       {entries.map((entry) => (
         <View
           key={entry.id}
-          aria-hidden={entry !== topEntry}
+          collapsable={false}
           className="absolute inset-0"
           style={{ pointerEvents: entry.isClosing ? 'none' : 'auto' }}
         >
-          <SheetControlsContext value={entry}>{entry.element}</SheetControlsContext>
+          <Underlay isCovered={entry !== topEntry}>
+            <SheetControlsContext value={entry}>{entry.element}</SheetControlsContext>
+          </Underlay>
         </View>
       ))}
     </OpenSheetContext>

@@ -10,8 +10,9 @@ import { Icon } from '../Icon';
 import { IsOnSurfaceContext } from '../surfaceLevel';
 import { Text } from '../Text';
 
-/** Clears the tab bar and page footers. */
-const BOTTOM_OFFSET = 76;
+/** Clears the tab bar and a footer with one button. */
+const MIN_BOTTOM_OFFSET = 76;
+const FOOTER_GAP = 8;
 
 export interface ToastOptions {
   message: string;
@@ -26,13 +27,15 @@ export function ToastCard({
   description,
   tone = 'accent',
   action,
+  footerHeight,
   onDismiss,
-}: ToastOptions & { onDismiss: () => void }) {
+}: ToastOptions & { footerHeight: number; onDismiss: () => void }) {
   const { bottom } = useSafeAreaInsets();
+  const bottomOffset = Math.max(bottom + MIN_BOTTOM_OFFSET, footerHeight + FOOTER_GAP);
   return (
     <KeyboardStickyView
       offset={{ opened: bottom }}
-      style={{ position: 'absolute', left: 12, right: 12, bottom: bottom + BOTTOM_OFFSET }}
+      style={{ position: 'absolute', left: 12, right: 12, bottom: bottomOffset }}
     >
       <Animated.View entering={FadeInDown.duration(160)}>
         <View className="flex-row items-center rounded-3xl border border-separator bg-surface pr-2 shadow-lg">

@@ -12,6 +12,10 @@ interface Toasts {
   showToast(options: ToastOptions): void;
   /** Shows the user message of a rejected mutation. */
   showError(error: unknown): void;
+  /** For an overlay that opens. A toast about a problem stays, since it may explain the overlay. */
+  dismissSuccessToast(): void;
+  /** Raises toasts above a page's footer. `height` includes the safe-area inset. */
+  setFooterHeight(height: number): void;
 }
 
 const ToastsContext = createContext<Toasts | null>(null);
@@ -22,13 +26,21 @@ export function useToasts(): Toasts {
   return toasts;
 }
 
+function isProblemToast({ tone = 'accent', action }: ToastOptions): boolean {
+  return tone !== 'accent' && !action;
+}
+
 /** A new toast replaces the previous one, so that Undo always refers to the last action. */
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
   const toasts = useMemo<Toasts>(
     () => ({
       showToast: setToast,
       showError: (error) => setToast({ message: getErrorMessage(error), tone: 'danger' }),
+      dismissSuccessToast: () =>
+        setToast((current) => (current && isProblemToast(current) ? current : null)),
+      setFooterHeight,
     }),
     [],
   );
@@ -45,7 +57,14 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastsContext value={toasts}>
       {children}
-      {toast && <ToastCard key={toast.message} {...toast} onDismiss={() => setToast(null)} />}
+      {toast && (
+        <ToastCard
+          key={toast.message}
+          {...toast}
+          footerHeight={footerHeight}
+          onDismiss={() => setToast(null)}
+        />
+      )}
     </ToastsContext>
   );
 }

@@ -12,9 +12,6 @@ import type { RowContentProps } from '../list/RowContent';
 import { Sheet } from './Sheet';
 import { useOpenSheet, useSheet } from './SheetHost';
 
-/** A date without a daylight-saving change in any zone, so that every time of day exists. */
-const TIME_PICKER_DATE = '2001-01-10';
-
 interface DateRequest {
   title: string;
   value: LocalDate;
@@ -42,7 +39,11 @@ function InlinePickerSheet({ Picker, request, onPick }: InlinePickerSheetProps) 
     close();
   }
   return (
-    <Sheet title={request.title} footer={<Button label="Done" onPress={confirmValue} />}>
+    <Sheet
+      title={request.title}
+      isContentDraggable={false}
+      footer={<Button label="Done" onPress={confirmValue} />}
+    >
       <Picker {...request} value={value} onChange={setValue} />
     </Sheet>
   );
@@ -79,7 +80,7 @@ function OptionSheet<Value>({
 
 /** Each picker resolves to undefined when the user cancels. */
 export function usePickers() {
-  const { dateTimePicker } = useAdapters();
+  const { clock, dateTimePicker } = useAdapters();
   const openSheet = useOpenSheet();
 
   function pickInstant(request: PickerRequest): Promise<Date | undefined> {
@@ -104,10 +105,13 @@ export function usePickers() {
     },
 
     async pickTime({ title, value }: { title: string; value: WallClockTime }) {
+      // 10 January has no daylight-saving change, so every time of day exists. The year is not in the
+      // past, because Hermes ignores former UTC offsets and the native pickers apply them.
+      const date = `${clock.getNow().getFullYear() + 1}-01-10`;
       const instant = await pickInstant({
         mode: 'time',
         title,
-        value: toInstant(TIME_PICKER_DATE, value),
+        value: toInstant(date, value),
       });
       return instant && toWallClockTime(instant);
     },
