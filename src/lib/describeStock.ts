@@ -47,11 +47,12 @@ export function describeVialDates(vial: Vial, today: LocalDate): string {
   return joinDetails(opening, isInStock(vial) && describeExpiry(vial, today));
 }
 
-function describeRunOut({ forecast, remainingMicros }: StockSummary, today: LocalDate) {
-  if (remainingMicros === 0) return 'Nothing usable is left. Add a vial when you have one.';
+function describeRunOut({ forecast, remainingMicros, isNeeded }: StockSummary, today: LocalDate) {
+  if (remainingMicros === 0 && isNeeded)
+    return 'Nothing usable is left. Add a vial when you have one.';
   switch (forecast.type) {
     case 'unscheduled':
-      return 'No doses are scheduled, so there is no run-out date.';
+      return 'No doses are coming up, so there is no run-out date.';
     case 'coversSchedule':
       return 'Enough for every dose to the end of your schedule.';
     case 'beyondHorizon':

@@ -48,6 +48,7 @@ export interface SavedDose {
 export interface LogDoseResult extends SavedDose {
   /** With `alreadyLogged` nothing was written, and `log` is the existing log. */
   outcome: 'logged' | 'alreadyLogged';
+  compoundName: string;
 }
 
 export function getScheduledDose(
@@ -120,7 +121,10 @@ export function logDose(context: ServiceContext, input: LogDoseInput): LogDoseRe
     assertCompoundUnlocked(context, compound.id);
     const dose = input.expectedDose && getScheduledDose(context, compound.id, input.expectedDose);
     const existingLog = dose?.log ?? (input.id ? findDoseLog(db, input.id) : undefined);
-    if (existingLog) return { outcome: 'alreadyLogged', log: existingLog, stockNotice: null };
+    const compoundName = compound.name;
+    if (existingLog) {
+      return { outcome: 'alreadyLogged', log: existingLog, stockNotice: null, compoundName };
+    }
 
     const fields = parseDoseFields({
       ...input,
@@ -142,7 +146,7 @@ export function logDose(context: ServiceContext, input: LogDoseInput): LogDoseRe
     const { deductions, stockNotice } = planLogDeductions(context, draft, input.vialId);
     const log = { ...draft, deductions };
     insertLog(context, log);
-    return { outcome: 'logged', log, stockNotice };
+    return { outcome: 'logged', log, stockNotice, compoundName };
   });
 }
 

@@ -11,6 +11,7 @@ import { MAX_CARRY_OVER_DAYS } from '@/domain/dose/resolveDoses';
 import { isOpenDose } from '@/domain/dose/scheduledDose';
 import { isLocked } from '@/domain/entitlement/lockPeriod';
 import { findNextDose } from '@/domain/schedule/expandSchedule';
+import type { ScheduleVersion } from '@/domain/schedule/scheduleVersion';
 import { getDosesPerDay, type UpcomingDose } from '@/domain/stock/forecastStock';
 import { summarizeStock, type StockSummary } from '@/domain/stock/stockSummary';
 import { listMovements } from '@/domain/stock/vialLedger';
@@ -29,16 +30,14 @@ const FORECAST_WINDOW_DAYS = 90;
  */
 function* generateUpcomingDoses(
   context: ServiceContext,
-  compoundId: string,
+  { compoundId, versions }: { compoundId: string; versions: ScheduleVersion[] },
   today: LocalDate,
 ): Generator<UpcomingDose> {
   // A locked compound has no open doses, so the search below would never end.
   if (isLocked(listLockPeriods(context), compoundId)) return;
-  const filter = { startDate: addDays(today, -MAX_CARRY_OVER_DAYS), compoundId };
-  const versions = selectVersionsByCompound(context.db, filter).get(compoundId) ?? [];
   const ratesByVersion = new Map(versions.map((version) => [version.id, getDosesPerDay(version)]));
 
-  let startDate = findNextDose(versions, filter.startDate)?.date;
+  let startDate = findNextDose(versions, addDays(today, -MAX_CARRY_OVER_DAYS))?.date;
   while (startDate !== undefined) {
     const range = { startDate, endDate: addDays(startDate, FORECAST_WINDOW_DAYS - 1) };
     for (const dose of listScheduledDoses(context, { range, compoundId }).filter(isOpenDose)) {
@@ -54,10 +53,15 @@ function* generateUpcomingDoses(
 
 function summarizeCompound(context: ServiceContext, compound: Compound): StockSummary | null {
   const today = toLocalDate(context.clock.getNow());
+  const compoundId = compound.id;
+  const stock = selectCompoundVials(context.db, compoundId);
+  const filter = { startDate: addDays(today, -MAX_CARRY_OVER_DAYS), compoundId };
+  const versions = selectVersionsByCompound(context.db, filter).get(compoundId) ?? [];
   return summarizeStock({
     compound,
-    stock: selectCompoundVials(context.db, compound.id),
-    doses: generateUpcomingDoses(context, compound.id, today),
+    stock,
+    doses: generateUpcomingDoses(context, { compoundId, versions }, today),
+    hasSchedule: versions.length > 0,
     leadDays: getPreferences(context).lowStockLeadDays,
     today,
   });

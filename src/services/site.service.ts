@@ -50,8 +50,11 @@ export function listSites(context: ServiceContext): Site[] {
   ].map((site) => ({ ...site, lastUsedAt: lastUseBySite.get(site.name) ?? null }));
 }
 
-export function getSiteRotation(context: ServiceContext): SiteRotation {
-  return buildSiteRotation(listSites(context));
+export function getSiteRotation(
+  context: ServiceContext,
+  route: string | null | void,
+): SiteRotation {
+  return buildSiteRotation(listSites(context), route ?? null);
 }
 
 /** Returns the name to store in logs. A site that exists, in any letter case, is left unchanged. */

@@ -1,6 +1,5 @@
 import { z } from 'zod/v3';
 
-import { selectVersionsByCompound } from '@/db/queries/schedule.queries';
 import { compareText } from '@/domain/compareText';
 import { groupBy } from '@/domain/groupBy';
 import type { NotificationRequest } from '@/domain/reminders/notificationRequest';
@@ -52,20 +51,13 @@ function updateFirstAlerts(context: ServiceContext, alertedSummaries: StockSumma
   return firstAlerts;
 }
 
-/** A paused or finished schedule needs no stock. A compound taken as needed has no versions. */
-function isStillTaken(context: ServiceContext, { compound, forecast }: StockSummary): boolean {
-  if (forecast.type !== 'unscheduled') return true;
-  const filter = { startDate: toLocalDate(context.clock.getNow()), compoundId: compound.id };
-  return selectVersionsByCompound(context.db, filter).size === 0;
-}
-
 function planLowStockAlerts(
   context: ServiceContext,
   summaries: StockSummary[],
   showsNames: boolean,
 ): StockNotification[] {
   const alertedSummaries = summaries.filter(
-    (summary) => (summary.isLow || summary.comingLowDate) && isStillTaken(context, summary),
+    ({ isNeeded, isLow, comingLowDate }) => isNeeded && (isLow || comingLowDate),
   );
   const firstAlerts = updateFirstAlerts(context, alertedSummaries);
   const today = toLocalDate(context.clock.getNow());

@@ -39,6 +39,12 @@ const logMonday = (context: TestContext) =>
   logDose(context, { compoundId: COMPOUND_ID, expectedDose: MONDAY });
 
 describe('an expected dose', () => {
+  it('is named beside its Undo', async () => {
+    await renderToday();
+    await press('Log Semaglutide');
+    expect(await screen.findByText('Logged Semaglutide, 1 mg')).toBeOnTheScreen();
+  });
+
   it('saves the amount, time, site and note', async () => {
     const { listLogs } = await renderToday();
     await openRow();

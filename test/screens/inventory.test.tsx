@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { logDose } from '@/services/dose.service';
 import { getStockSummary } from '@/services/inventory.service';
 import type { AddVialsInput } from '@/services/vial.service';
 
@@ -31,6 +32,28 @@ async function renderVial(overrides?: Partial<AddVialsInput>) {
   await navigateTo('VialDetail', { vialId });
   return { ...app, getVialBalance: () => getBalance(app.context, vialId) };
 }
+
+it('does not warn about a run that ended with an empty vial', async () => {
+  await renderInventory((context) => {
+    seedVersion(context, COMPOUND_ID, {
+      type: 'singleRun',
+      runDays: 1,
+      validFrom: context.clock.getNow().toISOString(),
+    });
+    seedVial(context, COMPOUND_ID, 1);
+    logDose(context, { compoundId: COMPOUND_ID });
+  });
+  expect(screen.getByText(/^No doses are coming up/)).toBeOnTheScreen();
+  expect(screen.queryByText('Out of stock')).toBeNull();
+});
+
+it('lists a compound with an expiring vial first', async () => {
+  await renderInventory((context) => {
+    seedVial(context, COMPOUND_ID, 100);
+    seedVial(context, seedCompound(context, { name: 'HCG' }).id, 100, { expiryDate: '2027-01-20' });
+  });
+  expect(screen.getAllByRole('button', { name: /Doses left/ })[0]).toHaveTextContent(/HCG/);
+});
 
 describe('adding vials', () => {
   it('adds several alike from volume and concentration', async () => {

@@ -49,6 +49,11 @@ it('offers the longest-rested site across all compounds', () => {
   expect(getSuggestedName()).toBe(ABDOMEN_SITES[1]);
 });
 
+it.each(['Intramuscular', 'IM'])('does not offer the abdomen for the route %s', (route) => {
+  saveSite(context, { name: 'Left glute', isInRotation: true });
+  expect(getSiteRotation(context, route).suggestedSite?.name).toBe('Left glute');
+});
+
 it('forgets the use of a deleted log', () => {
   for (const { id } of logSites([ABDOMEN_SITES[0]])) deleteDoseLog(context, id);
   expect(getSuggestedName()).toBe(ABDOMEN_SITES[0]);

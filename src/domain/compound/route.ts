@@ -8,3 +8,7 @@ const NON_INJECTION_PATTERN =
 export function isInjectionRoute(route: string | null): boolean {
   return route === null || !NON_INJECTION_PATTERN.test(route);
 }
+
+export function isIntramuscularRoute(route: string | null): boolean {
+  return /\b(intra-?muscular|im)\b/i.test(route ?? '');
+}

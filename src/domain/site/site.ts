@@ -1,4 +1,5 @@
 import { compareText } from '../compareText';
+import { isIntramuscularRoute } from '../compound/route';
 import type { IsoInstant } from '../time/wallClock';
 
 /** The sites of the body map. Left and right are the user's own. Logs store these names. */
@@ -24,6 +25,8 @@ export type BodySiteName = (typeof BODY_SITE_NAMES)[number];
 
 export const DEFAULT_ROTATION: readonly BodySiteName[] = BODY_SITE_NAMES.slice(0, 6);
 
+const SUBCUTANEOUS_SITE_PATTERN = /^(Abdomen, |(Left|Right) flank$)/;
+
 export interface Site {
   name: string;
   /** Added by the user, and so not on the body map. */
@@ -40,13 +43,16 @@ export interface SiteRotation {
   lastUsedSite: Site | null;
 }
 
-export function buildSiteRotation(sites: Site[]): SiteRotation {
+/** An intramuscular `route` is never offered the abdomen or a flank. */
+export function buildSiteRotation(sites: Site[], route: string | null): SiteRotation {
+  const isOffered = ({ name, isInRotation }: Site) =>
+    isInRotation && !(isIntramuscularRoute(route) && SUBCUTANEOUS_SITE_PATTERN.test(name));
   const sitesByLastUse = [...sites].sort((left, right) =>
     compareText(left.lastUsedAt ?? '', right.lastUsedAt ?? ''),
   );
   return {
     sites,
-    suggestedSite: sitesByLastUse.find((site) => site.isInRotation) ?? null,
+    suggestedSite: sitesByLastUse.find(isOffered) ?? null,
     lastUsedSite: sitesByLastUse.findLast((site) => site.lastUsedAt !== null) ?? null,
   };
 }

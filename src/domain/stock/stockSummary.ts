@@ -21,6 +21,8 @@ export interface StockSummary {
   remainingMicros: number;
   lowThresholdMicros: number;
   forecast: StockForecast;
+  /** False for a paused or finished schedule. */
+  isNeeded: boolean;
   isLow: boolean;
   /** Whether a dose or a vial event is dated today. */
   hasMovedToday: boolean;
@@ -32,17 +34,23 @@ export interface StockSummary {
   expiryWarningVial: DatedVial | null;
 }
 
+export function hasStockWarning({ isLow, expiryWarningVial }: StockSummary): boolean {
+  return isLow || expiryWarningVial !== null;
+}
+
 interface SummaryOptions {
   compound: Compound;
   stock: CompoundVials;
   doses: Iterable<UpcomingDose>;
+  /** False for a compound taken as needed. */
+  hasSchedule: boolean;
   leadDays: number;
   today: LocalDate;
 }
 
 /** Returns null for a compound without vials, whose stock is not tracked. */
 export function summarizeStock(options: SummaryOptions): StockSummary | null {
-  const { compound, stock, doses, leadDays, today } = options;
+  const { compound, stock, doses, hasSchedule, leadDays, today } = options;
   const inStockVials = sortByDrawOrder(stock.inStockVials);
   const newestVial =
     [...inStockVials].sort((left, right) => compareText(left.createdAt, right.createdAt)).at(-1) ??
@@ -57,7 +65,11 @@ export function summarizeStock(options: SummaryOptions): StockSummary | null {
   const isLowByDays =
     forecast.type === 'runsOut' &&
     Math.min(forecast.daysLeft, countDaysBetween(today, forecast.shortfallDate)) <= leadDays;
-  const isLow = remainingMicros <= newestVial.lowThresholdMicros || isLowByDays;
+  const isNeeded = !hasSchedule || forecast.type !== 'unscheduled';
+  const { lowThresholdMicros } = newestVial;
+  // A run that ends with an empty vial is low only against a threshold that the user set.
+  const hasThreshold = isNeeded || lowThresholdMicros > 0;
+  const isLow = (hasThreshold && remainingMicros <= lowThresholdMicros) || isLowByDays;
   const isNextDoseShort = forecast.type === 'runsOut' && forecast.doseCount === 0;
   const expiringVials = inStockVials
     .filter((vial): vial is DatedVial => vial.expiryDate !== null)
@@ -70,8 +82,9 @@ export function summarizeStock(options: SummaryOptions): StockSummary | null {
     currentVial: queue[0] ?? null,
     newestVial,
     remainingMicros,
-    lowThresholdMicros: newestVial.lowThresholdMicros,
+    lowThresholdMicros,
     forecast,
+    isNeeded,
     isLow,
     hasMovedToday: [...inStockVials, stock.lastClosedVial].some((v) => v?.lastMovedDate === today),
     comingLowDate: !isLow && isNextDoseShort ? addDays(forecast.shortfallDate, -leadDays) : null,

@@ -144,6 +144,7 @@ export function DoseEditorSheet({ target, entry, initialOption }: DoseEditorProp
       <DoseTimeFields form={form} />
       {isTaken && (isInjection || defaultValues.site !== null) && (
         <SiteField
+          route={compound.route}
           value={site}
           onChange={(value) => form.setValue('site', value, { shouldDirty: true })}
         />

@@ -53,14 +53,15 @@ function VialLists({ summary }: { summary: StockSummary }) {
   const { formatAmount } = useFormatter();
   const { compound, inStockVials, remainingMicros, lowThresholdMicros } = summary;
   const totals = [
-    `${formatAmount(remainingMicros, compound.unit)} usable in all, drawn from the top down.`,
+    inStockVials.length > 1 &&
+      `Your stock is ${formatAmount(remainingMicros, compound.unit)}, drawn from the top down.`,
     lowThresholdMicros > 0 && `Low at ${formatAmount(lowThresholdMicros, compound.unit)} or less.`,
   ];
   return (
     <>
       <StockCard summary={summary} title="Current vial" />
       {inStockVials.length > 0 && (
-        <ListSection title="On hand" footer={totals.filter(Boolean).join(' ')}>
+        <ListSection title="On hand" footer={totals.filter(Boolean).join(' ') || undefined}>
           {inStockVials.map((vial) => (
             <VialRow key={vial.id} vial={vial} compound={compound} />
           ))}

@@ -12,7 +12,7 @@ import { usePickers } from '@/components/overlays/usePickers';
 import { QueryContent } from '@/components/QueryContent';
 import { Touchable } from '@/components/Touchable';
 import type { Compound } from '@/domain/compound/compound';
-import type { StockSummary } from '@/domain/stock/stockSummary';
+import { hasStockWarning, type StockSummary } from '@/domain/stock/stockSummary';
 import { Page } from '@/layouts/Page.layout';
 import type { ScreenProps } from '@/navigation/routes';
 import { useListCompoundsQuery } from '@/store/compound.api';
@@ -65,7 +65,7 @@ export function InventoryScreen({ navigation }: ScreenProps<'Inventory'>) {
       <>
         {!isAllowed && <LockedNotice feature="inventory" />}
         {[...summaries]
-          .sort((left, right) => Number(right.isLow) - Number(left.isLow))
+          .sort((left, right) => Number(hasStockWarning(right)) - Number(hasStockWarning(left)))
           .map((summary) => (
             <Touchable
               key={summary.compound.id}

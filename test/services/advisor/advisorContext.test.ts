@@ -95,7 +95,25 @@ describe('buildAdvisorContext', () => {
 
   it('states the next day of an interval', () => {
     seedVersion(context, seedCompound(context).id, { type: 'everyN', everyN: 5 });
-    expect(buildText()).toContain('next scheduled day 2027-01-14');
+    expect(buildText()).toContain('next scheduled day after today 2027-01-14');
+  });
+
+  it('does not call a dose that was taken today the next one', () => {
+    const compoundId = seedCompound(context).id;
+    seedVersion(context, compoundId, { type: 'everyN', everyN: 7 });
+    logDose(context, { compoundId, expectedDose: { date: '2027-01-11', slot: 'morning' } });
+    expect(buildText()).toContain(
+      'today is a scheduled day; next scheduled day after today 2027-01-18',
+    );
+  });
+
+  it('states when stock runs out and when a vial expires', () => {
+    const compoundId = seedCompound(context).id;
+    seedVersion(context, compoundId, { type: 'everyN', everyN: 7 });
+    seedVial(context, compoundId, 3, { expiryDate: '2027-01-20' });
+    expect(buildText()).toContain(
+      'stock 3 mg; full doses left 3, first day not covered 2027-02-01; vial expiry date 2027-01-20',
+    );
   });
 
   it('states the adherence that the app computed', () => {

@@ -89,8 +89,8 @@ function SitePicker({ rotation, value, onChange }: SiteFieldProps & { rotation: 
 }
 
 /** The longest-rested site is marked, but none is chosen until the user taps one. */
-export function SiteField(props: SiteFieldProps) {
-  const query = useGetSitesQuery();
+export function SiteField({ route, ...props }: SiteFieldProps & { route: string | null }) {
+  const query = useGetSitesQuery(route);
   return (
     <QueryContent query={query}>
       {(rotation) => <SitePicker rotation={rotation} {...props} />}

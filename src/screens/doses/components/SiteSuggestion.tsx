@@ -23,7 +23,7 @@ export function SiteSuggestion({ log, compound }: SiteSuggestionProps) {
   const { clock, haptics } = useAdapters();
   const { showError } = useToasts();
   const needsSite = log.status === 'taken' && log.site === null && isInjectionRoute(compound.route);
-  const site = useGetSitesQuery(undefined, { skip: !needsSite }).data?.suggestedSite;
+  const site = useGetSitesQuery(compound.route, { skip: !needsSite }).data?.suggestedSite;
   const [updateDoseLog, { isLoading }] = useUpdateDoseLogMutation();
   if (!needsSite || !site) return null;
 

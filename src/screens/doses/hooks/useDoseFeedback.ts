@@ -4,7 +4,7 @@ import { useToasts } from '@/components/overlays/ToastProvider';
 import type { DoseLog } from '@/domain/dose/doseLog';
 import { describeStockNotice } from '@/lib/describeStock';
 import { formatMediumDate } from '@/lib/formatDate';
-import type { SavedDose } from '@/services/dose.service';
+import type { LogDoseResult, SavedDose } from '@/services/dose.service';
 import { useDeleteDoseLogMutation, useLazyGetCountFromDoseOfferQuery } from '@/store/dose.api';
 import { useAdapters, useFormatter, useTodayDate } from '@/store/hooks';
 import { useCountFromDoseMutation } from '@/store/schedule.api';
@@ -69,10 +69,11 @@ export function useDoseFeedback() {
   }
 
   return {
-    reportLogged(saved: SavedDose) {
-      const { log } = saved;
+    reportLogged(saved: LogDoseResult) {
+      const { log, compoundName } = saved;
       const amount = formatter.formatAmount(log.amountMicros, log.unit);
-      const message = log.status === 'taken' ? `Logged ${amount}` : 'Dose skipped';
+      const message =
+        log.status === 'taken' ? `Logged ${compoundName}, ${amount}` : `Skipped ${compoundName}`;
       return report(
         saved,
         { message, action: { label: 'Undo', onPress: () => undoLog(log) } },

@@ -26,9 +26,14 @@ export function VialAmountFields({ control, unit, doseMicros }: VialAmountFields
 
   function renderPreview() {
     const dose = formatAmount(doseMicros, unit);
+    // Peptides are dosed in mcg and labelled in mg.
+    const unitHint = unit === 'mcg' ? ` 1 mg is ${formatNumber(1_000)} mcg.` : '';
     if (totalMicros === undefined) {
       return (
-        <Notice title={`Counted in ${unit}`} message={`The same unit as your dose of ${dose}.`} />
+        <Notice
+          title={`Counted in ${unit}`}
+          message={`The same unit as your dose of ${dose}.${unitHint}`}
+        />
       );
     }
     const doseCount = Math.floor(totalMicros / doseMicros);
@@ -38,7 +43,7 @@ export function VialAmountFields({ control, unit, doseMicros }: VialAmountFields
         title={`${formatAmount(totalMicros, unit)} in each vial`}
         message={
           doseCount === 0
-            ? `Less than one dose of ${dose}.`
+            ? `Less than one dose of ${dose}.${unitHint}`
             : `About ${formatNumber(doseCount)} ${pluralize(doseCount, 'dose')} of ${dose}.`
         }
       />
