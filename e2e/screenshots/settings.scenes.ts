@@ -32,6 +32,16 @@ export default [
       await pressButton(page, /^Theme/);
     },
   },
+  {
+    name: 'sheet-keyboard',
+    data: 'stack',
+    async prepare(page) {
+      await pressButton(page, /^Semaglutide, /);
+      await page.getByLabel('Note', { exact: true }).click();
+      // Imitates the space that a keyboard leaves.
+      await page.setViewportSize({ width: 390, height: 500 });
+    },
+  },
   { name: 'settings-disclaimer', prepare: (page) => navigateTo(page, 'Disclaimer') },
   {
     name: 'app-lock',

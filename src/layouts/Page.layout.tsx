@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useToasts } from '@/components/overlays/ToastProvider';
+import { ReportFooterHeightContext } from '@/components/overlays/ToastProvider';
 
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 
@@ -28,7 +28,7 @@ interface PageProps extends Omit<PageHeaderProps, 'onBack'> {
 export function Page({ pinned, footer, isScrollable = true, children, ...headerProps }: PageProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const toasts = useToasts();
+  const reportFooterHeight = use(ReportFooterHeightContext);
   const [measuredHeight, setMeasuredHeight] = useState(0);
   const footerHeight = footer ? measuredHeight : 0;
   const isTab = use(BottomTabBarHeightContext) !== undefined;
@@ -37,9 +37,9 @@ export function Page({ pinned, footer, isScrollable = true, children, ...headerP
 
   useFocusEffect(
     useCallback(() => {
-      toasts.setFooterHeight(footerHeight);
-      return () => toasts.setFooterHeight(0);
-    }, [toasts, footerHeight]),
+      reportFooterHeight(footerHeight);
+      return () => reportFooterHeight(0);
+    }, [reportFooterHeight, footerHeight]),
   );
 
   return (

@@ -89,3 +89,11 @@ describe('a toast with Undo', () => {
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 });
+
+it('opens the time picker on a date that follows the current UTC offset', async () => {
+  const { context } = await renderApp();
+  await navigateTo('ReminderSettings');
+  await press(/^Morning/);
+  const { value } = screen.UNSAFE_getByType(context.dateTimePicker.Picker).props;
+  expect(value.getTime()).toBeGreaterThan(context.clock.getNow().getTime());
+});

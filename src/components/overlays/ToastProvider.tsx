@@ -14,11 +14,12 @@ interface Toasts {
   showError(error: unknown): void;
   /** For an overlay that opens. A toast about a problem stays, since it may explain the overlay. */
   dismissSuccessToast(): void;
-  /** Raises toasts above a page's footer. `height` includes the safe-area inset. */
-  setFooterHeight(height: number): void;
 }
 
 const ToastsContext = createContext<Toasts | null>(null);
+
+/** Raises toasts above a screen's footer. The height includes the safe-area inset. */
+export const ReportFooterHeightContext = createContext<(height: number) => void>(() => {});
 
 export function useToasts(): Toasts {
   const toasts = use(ToastsContext);
@@ -40,7 +41,6 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       showError: (error) => setToast({ message: getErrorMessage(error), tone: 'danger' }),
       dismissSuccessToast: () =>
         setToast((current) => (current && isProblemToast(current) ? current : null)),
-      setFooterHeight,
     }),
     [],
   );
@@ -56,7 +56,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastsContext value={toasts}>
-      {children}
+      <ReportFooterHeightContext value={setFooterHeight}>{children}</ReportFooterHeightContext>
       {toast && (
         <ToastCard
           key={toast.message}
