@@ -25,6 +25,11 @@ export function isSameDestination(left: Destination, right: Destination): boolea
   return left.providerId === right.providerId && left.hostname === right.hostname;
 }
 
+/** False without a model, and for a hosted provider that was restored without its key. */
+export function isProviderReady({ providerId, model, hasApiKey }: ProviderConfig): boolean {
+  return model !== '' && (hasApiKey || PROVIDERS[providerId].kind !== 'hosted');
+}
+
 const BASE_URL_MESSAGES = {
   invalid: 'Enter the address of your server.',
   insecure: 'Use https:// for this address. Plain http:// works only on your own network.',

@@ -14,6 +14,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/list/ListRow';
 import { ListSection } from '@/components/list/ListSection';
 import { QueryContent } from '@/components/QueryContent';
+import { isProviderReady } from '@/domain/advisor/providerConfig';
 import { PROVIDERS } from '@/domain/advisor/providers';
 import { Page } from '@/layouts/Page.layout';
 import { formatCategories } from '@/lib/advisorLabels';
@@ -63,7 +64,7 @@ export function AdvisorScreen() {
   const statusQuery = useGetProviderStatusQuery();
   const isUnlocked = useFeatureAccess().isAllowed('advisor');
   const config = statusQuery.data?.config;
-  const isReady = isUnlocked && Boolean(config?.model);
+  const isReady = isUnlocked && Boolean(config && isProviderReady(config));
   const startChat = (draft?: string) => navigation.navigate('Chat', { draft });
 
   function renderIntroduction(hasConversations: boolean) {

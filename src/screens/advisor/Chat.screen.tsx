@@ -12,6 +12,7 @@ import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { Notice } from '@/components/Notice';
 import { useToasts } from '@/components/overlays/ToastProvider';
 import { QueryContent } from '@/components/QueryContent';
+import { isProviderReady } from '@/domain/advisor/providerConfig';
 import { Page, PAGE_CONTENT_STYLE } from '@/layouts/Page.layout';
 import type { ScreenProps } from '@/navigation/routes';
 import {
@@ -75,7 +76,7 @@ export function ChatScreen({ navigation, route: { params } }: ScreenProps<'Chat'
 
   function renderFooter() {
     if (!isAllowed('advisor')) return <LockedNotice feature="advisor" />;
-    if (config === null) {
+    if (config === null || (config && !isProviderReady(config))) {
       return (
         <Button label="Set up a provider" onPress={() => navigation.navigate('ProviderSettings')} />
       );

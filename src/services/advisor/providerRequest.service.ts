@@ -1,5 +1,6 @@
 import type { DataCategory } from '@/domain/advisor/dataCategory';
 import type { Destination } from '@/domain/advisor/providerConfig';
+import { PROVIDERS } from '@/domain/advisor/providers';
 import { UserError } from '@/domain/UserError';
 
 import type { ServiceContext } from '../context';
@@ -33,6 +34,14 @@ async function runRequest<Result>(
   // Tracking starts before the first await, so a withdrawal during the keychain read aborts too.
   return trackRequest(context, signal, async (trackedSignal) => {
     const apiKey = await readApiKey(context, config);
+    const { kind, label } = PROVIDERS[config.providerId];
+    // A restored provider has no key. It would receive the user's data, and then refuse the request.
+    if (kind === 'hosted' && apiKey === null) {
+      throw new UserError(`provider ${config.providerId} has no apiKey`, {
+        code: 'invalidKey',
+        userMessage: `This phone has no ${label} key. Enter it in Settings.`,
+      });
+    }
     return request(createChatCompletionsClient(context, { ...config, apiKey }), trackedSignal);
   });
 }

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getConsent } from '@/services/advisor/consent.service';
 import { listMemoryItems, saveMemoryItem } from '@/services/advisor/memory.service';
 import { getProviderConfig } from '@/services/advisor/providerSettings';
+import { restoreProvider } from '@/services/backup/backupProvider';
 
 import { createResponse } from '../../../dev/advisor/scriptedResponses';
 import { renderAdvisor } from '../../support/renderAdvisor';
@@ -29,6 +30,15 @@ describe('provider setup', () => {
     await renderApp();
     await press('Advisor', 'tab');
     expect(await screen.findByRole('button', { name: 'Unlock with Pro' })).toBeOnTheScreen();
+  });
+
+  it('asks for the key of a restored provider', async () => {
+    const provider = { providerId: 'mistral', baseUrl: '', model: 'test-model' } as const;
+    await renderApp({ isPaid: true, seed: (context) => restoreProvider(context, provider) });
+    await press('Advisor', 'tab');
+    await press('Set up a provider');
+    await press('Save');
+    expect(await screen.findByText('Paste your Mistral key.')).toBeOnTheScreen();
   });
 
   it('lists eight providers with none selected', async () => {

@@ -8,6 +8,7 @@ import {
 } from '@/services/advisor/provider.service';
 import { listModels, sendPages, testProvider } from '@/services/advisor/providerRequest.service';
 import { getProviderConfig } from '@/services/advisor/providerSettings';
+import { restoreProvider } from '@/services/backup/backupProvider';
 
 import { createTestContext, type TestContext } from '../../support/createTestContext';
 import {
@@ -15,7 +16,7 @@ import {
   TEST_API_KEY,
   TEST_DESTINATION,
 } from '../../support/ScriptedProvider';
-import { lapsePaidTier } from '../../support/setTier';
+import { grantPaidTier, lapsePaidTier } from '../../support/setTier';
 
 let context: TestContext;
 
@@ -33,6 +34,15 @@ async function readSentAuthorization() {
   await expect(testProvider(context)).rejects.toMatchObject({ code: 'unreachable' });
   return context.http.requests.at(-1)?.headers.Authorization;
 }
+
+it('sends nothing to a hosted provider that was restored without its key', async () => {
+  grantPaidTier(context);
+  restoreProvider(context, { providerId: 'mistral', baseUrl: '', model: 'test-model' });
+  const destination = getProviderConfig(context) ?? TEST_DESTINATION;
+  grantConsent(context, { destination, categories: [] });
+  await expect(testProvider(context)).rejects.toMatchObject({ code: 'invalidKey' });
+  expect(context.http.requests).toEqual([]);
+});
 
 describe('consent', () => {
   it.each([testProvider, listModels])('is required by %p', async (request) => {
