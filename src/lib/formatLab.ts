@@ -1,7 +1,8 @@
 import type { DecimalSeparator } from '@/domain/amount/parseDecimal';
-import type { MarkerPoint } from '@/domain/labs/buildMarkerTrends';
+import type { MarkerPoint, MarkerTrend } from '@/domain/labs/buildMarkerTrends';
 import { normalizeLabText, NUMBER_SOURCE } from '@/domain/labs/labNumber';
 import type { Comparator, LabFlag, ParsedLabRow } from '@/domain/labs/labReport';
+import { getUnitKey } from '@/domain/labs/labUnits';
 import { listPrintedRanges } from '@/domain/labs/parseReferenceRange';
 import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
 import type { LocalDate } from '@/domain/time/localDate';
@@ -38,6 +39,23 @@ export function formatTrendValue(value: number, formatter: Formatter): string {
   return formatter.formatNumber(
     Math.abs(value) >= 1_000 ? Math.round(value) : Number(value.toPrecision(4)),
   );
+}
+
+/** "About 8.25 nmol/L". Null unless one of `trends` plots the result in another unit. */
+export function describeConvertedResult(
+  resultId: string,
+  trends: readonly MarkerTrend[],
+  formatter: Formatter,
+): string | null {
+  for (const { unit, points } of trends) {
+    const point = points.find(({ result }) => result.id === resultId);
+    const value = point?.values[0];
+    if (!point || value === undefined || getUnitKey(point.result.unit) === getUnitKey(unit))
+      continue;
+    const prefix = point.comparator ? COMPARATOR_SYMBOLS[point.comparator] : 'About ';
+    return `${prefix}${formatter.formatNumber(Number(value.toPrecision(3)))} ${unit}`;
+  }
+  return null;
 }
 
 /** "Range 38.5-50.0" as printed, with the user's choice among several. */

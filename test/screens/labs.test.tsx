@@ -137,6 +137,40 @@ it('offers photos and a PDF beside manual entry', async () => {
   expect(await screen.findByLabelText('Marker, row 1')).toBeTruthy();
 });
 
+it('starts a new report from the markers of an earlier one, which stays unchanged', async () => {
+  const { context } = await openLatestReport();
+  await press('New report with these markers');
+  await typeText('Result, row 1', '31');
+  await press('Remove row 2');
+  await press('Save report');
+
+  expect(await screen.findByText('31 nmol/L · High')).toBeTruthy();
+  expect(listLabReports(context, 5)).toHaveLength(3);
+  expect(listLatestMarkers(context)).toMatchObject([
+    { latestResult: { value: 31 } },
+    { latestResult: { name: 'Lipoprotein (a)', date: '2026-12-01' } },
+    { latestResult: { name: 'Testo' } },
+  ]);
+});
+
+it.each([
+  ['Testosterone', '5 ng/mL', 'nmol/L', 'About 17.3 nmol/L'],
+  ['Free testosterone', '10 ng/dL', 'nmol/L', 'About 0.347 nmol/L'],
+  ['Hemoglobin', '14.9 g/dL', 'g/L', 'About 149 g/L'],
+  ['CRP', '<0.3 mg/dL', 'mg/L', '<3 mg/L'],
+])('lists %s %s in the later unit %s too', async (name, result, laterUnit, expectedText) => {
+  const [valueText = '', unit = ''] = result.split(' ');
+  await renderApp({
+    isPaid: true,
+    seed(context) {
+      createLabReport(context, buildLabReport('2026-06-01', [buildLabRow(name, valueText, unit)]));
+      createLabReport(context, buildLabReport('2026-12-01', [buildLabRow(name, '20', laterUnit)]));
+    },
+  });
+  await navigateTo('LabMarker', { qualifiedName: name });
+  expect(await screen.findByText(expectedText)).toBeTruthy();
+});
+
 it('shows <10 against <14 as normal', async () => {
   await renderApp({ isPaid: true, seed: seedReports });
   await navigateTo('Labs');

@@ -8,7 +8,12 @@ export interface KnownMarker {
 }
 
 const BASE_UNIT = { factor: 1 };
-const FREE_TESTOSTERONE_UNITS = { 'pmol/l': BASE_UNIT, 'pg/ml': { factor: 3.47 } };
+const FREE_TESTOSTERONE_UNITS = {
+  'pmol/l': BASE_UNIT,
+  'nmol/l': { factor: 1000 },
+  'pg/ml': { factor: 3.47 },
+  'ng/dl': { factor: 34.7 },
+};
 
 function buildMassConversions(mmolPerMgDl: number): UnitConversions {
   return {
@@ -26,7 +31,11 @@ export const KNOWN_MARKERS: KnownMarker[] = [
     name: 'Testosterone, total',
     aliases:
       'Testosterone|Total testosterone|Testosterone, total, MS|Testosterone, total, LC/MS|Testosterone, serum|Serum testosterone|Serum testosterone level|Testosteron|Testosteron gesamt|Testostérone totale',
-    conversions: { 'nmol/l': BASE_UNIT, 'ng/dl': { factor: 1 / 28.84 } },
+    conversions: {
+      'nmol/l': BASE_UNIT,
+      'ng/dl': { factor: 1 / 28.84 },
+      'ng/ml': { factor: 100 / 28.84 },
+    },
   },
   // The two free-testosterone methods give values on different scales and must stay apart.
   {
@@ -91,7 +100,11 @@ export const KNOWN_MARKERS: KnownMarker[] = [
     aliases: 'Cr|Kreatinin|Creatinine, serum|Serum creatinine level',
     conversions: { 'umol/l': BASE_UNIT, 'mg/dl': { factor: 88.4 } },
   },
-  { name: 'Hemoglobin', aliases: 'Haemoglobin|Hämoglobin|Hémoglobine|Hb|Hgb' },
+  {
+    name: 'Hemoglobin',
+    aliases: 'Haemoglobin|Hämoglobin|Hémoglobine|Hb|Hgb',
+    conversions: { 'g/l': BASE_UNIT, 'g/dl': { factor: 10 } },
+  },
   { name: 'ALT', aliases: 'ALT (SGPT)|SGPT|GPT|ALAT|Alanine aminotransferase' },
   { name: 'AST', aliases: 'AST (SGOT)|SGOT|GOT|ASAT|Aspartate aminotransferase' },
   { name: 'SHBG', aliases: 'Sex hormone binding globulin|Sex Horm Binding Glob, Serum' },
@@ -103,5 +116,9 @@ export const KNOWN_MARKERS: KnownMarker[] = [
     name: 'IGF-1',
     aliases: 'IGF-I|IGF1|Insulin-like growth factor 1|Insulin-like growth factor I',
   },
-  { name: 'C-reactive protein', aliases: 'CRP' },
+  {
+    name: 'C-reactive protein',
+    aliases: 'CRP',
+    conversions: { 'mg/l': BASE_UNIT, 'mg/dl': { factor: 10 } },
+  },
 ];

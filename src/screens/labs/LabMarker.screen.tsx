@@ -35,7 +35,7 @@ function MarkerContent({ marker, onShowOlder }: { marker: MarkerDetail; onShowOl
         footer={`Flags compare each result with the range on its own report, and are not medical advice.${drawTimeHint}`}
       >
         {marker.results.map((result) => (
-          <ResultRow key={result.id} result={result} />
+          <ResultRow key={result.id} result={result} trends={marker.trends} />
         ))}
       </ListSection>
       {marker.resultCount > marker.results.length && (

@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 
 import { useFeatureAccess } from '@/components/billing/useFeatureAccess';
 import { Button } from '@/components/Button';
@@ -68,6 +69,10 @@ export function LabReportScreen({ route, navigation }: ScreenProps<'LabReport'>)
   const report = query.data;
   const drawTime = report && getDrawTime(report);
 
+  function openEditor(isTemplate: boolean) {
+    if (requireAccess('labs')) navigation.navigate('LabReportEditor', { reportId, isTemplate });
+  }
+
   async function deleteReport() {
     const isConfirmed = await confirm({
       title: 'Delete this report?',
@@ -90,8 +95,7 @@ export function LabReportScreen({ route, navigation }: ScreenProps<'LabReport'>)
         report && {
           icon: Pencil,
           label: 'Edit report',
-          onPress: () =>
-            requireAccess('labs') && navigation.navigate('LabReportEditor', { reportId }),
+          onPress: () => openEditor(false),
         }
       }
     >
@@ -118,6 +122,12 @@ export function LabReportScreen({ route, navigation }: ScreenProps<'LabReport'>)
                 />
               ))}
             </ListSection>
+            <Button
+              label="New report with these markers"
+              icon={Plus}
+              variant="secondary"
+              onPress={() => openEditor(true)}
+            />
             <Button label="Delete report" variant="dangerText" onPress={deleteReport} />
           </>
         )}

@@ -3,8 +3,8 @@ import type { ScreenLoaders } from '@/navigation/screenLoaders';
 export type LabRoutes = {
   Labs: undefined;
   LabReport: { reportId: string };
-  /** Without params, manual entry of a new report. */
-  LabReportEditor: { reportId: string } | undefined;
+  /** Without params, a new report. With `isTemplate`, a new one with the markers of `reportId`. */
+  LabReportEditor: { reportId: string; isTemplate?: boolean } | undefined;
   /** `qualifiedName` is that of any of the marker's results. */
   LabMarker: { qualifiedName: string };
 };

@@ -5,7 +5,12 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useColor } from '@/components/useColor';
 import { formatFullDate } from '@/lib/formatFullDate';
-import { describePrintedRange, formatElapsedTime, formatLabResult } from '@/lib/formatLab';
+import {
+  describeConvertedResult,
+  describePrintedRange,
+  formatElapsedTime,
+  formatLabResult,
+} from '@/lib/formatLab';
 import { joinDetails } from '@/lib/formatText';
 import type { MarkerDetail, PrecedingDose } from '@/services/labMarkers.service';
 import { useFormatter } from '@/store/hooks';
@@ -26,9 +31,15 @@ function PrecedingDoseLine({ dose }: { dose: PrecedingDose }) {
   );
 }
 
+interface ResultRowProps {
+  result: MarkerDetail['results'][number];
+  trends: MarkerDetail['trends'];
+}
+
 /** One result of a marker, with the doses before its draw. Pressing it opens its report. */
-export function ResultRow({ result }: { result: MarkerDetail['results'][number] }) {
+export function ResultRow({ result, trends }: ResultRowProps) {
   const navigation = useNavigation();
+  const convertedResult = describeConvertedResult(result.id, trends, useFormatter());
   return (
     <Touchable
       className="gap-1.5 px-4 py-3"
@@ -41,6 +52,11 @@ export function ResultRow({ result }: { result: MarkerDetail['results'][number] 
           </Text>
           <FlagBadge flag={result.flag} />
         </View>
+        {convertedResult && (
+          <Text variant="secondary" tone="foreground">
+            {convertedResult}
+          </Text>
+        )}
         <Text variant="secondary">{joinDetails(formatFullDate(result.date), result.labName)}</Text>
         <Text variant="secondary">{describePrintedRange(result, result.decimalSeparator)}</Text>
       </View>
