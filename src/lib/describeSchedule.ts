@@ -20,7 +20,7 @@ export const WEEKDAY_NAMES: Record<Weekday, string> = {
 
 export const SCHEDULE_TYPE_LABELS: Record<ScheduleType, string> = {
   daily: 'Daily',
-  weekdays: 'Weekdays',
+  weekdays: 'Weekly',
   everyN: 'Every N days',
   onOff: 'On / off',
   window: 'Date window',

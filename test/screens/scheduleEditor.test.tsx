@@ -52,7 +52,7 @@ it('refuses every 3.5 days and points to weekdays', async () => {
   await press('Every N days', 'radio');
   await typeText('Days apart', '3.5');
   await press('Save schedule');
-  expect(screen.getByText(/choose Weekdays and give each day its own time/)).toBeOnTheScreen();
+  expect(screen.getByText(/choose Weekly and give each day its own time/)).toBeOnTheScreen();
   expect(getTimeline()).toEqual([]);
 });
 
@@ -151,6 +151,13 @@ describe('planned steps', () => {
   });
 });
 
+it('shows no start date in a planned step of a weekly schedule', async () => {
+  await openDetail([MONDAYS]);
+  await press(/^Plan a step/);
+  expect(await screen.findByRole('button', { name: /^Change applies from/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Starts/ })).toBeNull();
+});
+
 describe('on the free tier', () => {
   it('opens the paywall for a paid type, and keeps the form', async () => {
     await openDetail([MONDAYS], { isPaid: false });
@@ -159,7 +166,7 @@ describe('on the free tier', () => {
     await press('On / off, needs Vialnote Pro', 'radio');
     await press('Close');
     expect(await screen.findByLabelText('Dose')).toHaveDisplayValue('3');
-    expect(screen.getByRole('radio', { name: 'Weekdays' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Weekly' })).toBeChecked();
   });
 
   it('edits the dose of a paid schedule that was kept after a lapse', async () => {

@@ -53,7 +53,7 @@ export const scheduleDefinitionSchema: z.ZodType<ScheduleDefinition, z.ZodTypeDe
       type: z.literal('everyN'),
       everyN: createDayCountSchema(
         MAX_INTERVAL_DAYS,
-        'Enter whole days. For twice a week, choose Weekdays and give each day its own time.',
+        'Enter whole days. For twice a week, choose Weekly and give each day its own time.',
       ),
     }),
     baseSchema.extend({

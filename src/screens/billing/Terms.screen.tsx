@@ -9,7 +9,7 @@ const SECTIONS = {
     'You may use Vialnote for your personal records if you are an adult. Your data is yours. We keep no copy and cannot recover it, so take backups.',
   ],
   'Free and Pro': [
-    'The free plan covers one active compound with daily or weekday schedules, reminders, logging, biometrics, history, import, export and backup. Pro adds more compounds, the other schedule types, inventory, labs, the advisor and sync.',
+    'The free plan covers one active compound with daily or weekly schedules, reminders, logging, biometrics, history, import, export and backup. Pro adds more compounds, the other schedule types, inventory, labs, the advisor and sync.',
   ],
   'Payment and renewal': [
     'Pro is sold through the App Store or Google Play at the price shown before you buy. A subscription renews automatically unless you cancel it in the store at least 24 hours before the period ends. A free trial becomes a paid subscription in the same way. Deleting the app does not cancel it.',

@@ -11,7 +11,12 @@ import { WeekdayPicker } from './WeekdayPicker';
 /** The days of the selected type, its dates and the dose. */
 export function PatternSection({ unit, startDate }: { unit: DoseUnit; startDate: LocalDate }) {
   const { values, errors, changeValues } = useScheduleFields();
-  const { type, endDate } = values;
+  const { type, endDate, effectiveDate } = values;
+  // Only a cycle counts from its start. In a later change, an earlier start has no effect.
+  const isStartIgnored =
+    (type === 'daily' || type === 'weekdays') &&
+    effectiveDate !== null &&
+    startDate < effectiveDate;
   const clearEndDate = { label: 'Remove end date', onPress: () => changeValues({ endDate: null }) };
   return (
     <ListSection>
@@ -27,11 +32,13 @@ export function PatternSection({ unit, startDate }: { unit: DoseUnit; startDate:
         <NumberRow name="runDays" label="Length in days" maxCount={MAX_RUN_DAYS} />
       )}
       <NumberRow name="dose" label="Dose" unit={unit} />
-      <DateRow
-        label="Starts"
-        value={startDate}
-        onChange={(date) => changeValues({ startDate: date })}
-      />
+      {!isStartIgnored && (
+        <DateRow
+          label="Starts"
+          value={startDate}
+          onChange={(date) => changeValues({ startDate: date })}
+        />
+      )}
       <DateRow
         label="Ends"
         value={endDate}
