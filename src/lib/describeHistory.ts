@@ -1,5 +1,5 @@
 import type { DoseUnit } from '@/domain/compound/compound';
-import type { Adherence } from '@/domain/dose/computeAdherence';
+import type { RecentAdherence } from '@/domain/dose/computeAdherence';
 import type { DoseState, ScheduledDose } from '@/domain/dose/scheduledDose';
 import {
   countEntriesByStatus,
@@ -50,10 +50,16 @@ export function describeDay(
 }
 
 /** Rounds down, so that 100% means every dose. Undefined while no dose has come due. */
-export function describeAdherence(adherence: Adherence & { dayCount: number }): string | undefined {
+export function describeAdherence(adherence: RecentAdherence): string | undefined {
   const { takenCount, totalCount, dayCount } = adherence;
   if (totalCount === 0) return undefined;
   return `${Math.floor((100 * takenCount) / totalCount)}% taken in the last ${dayCount} days`;
+}
+
+/** "3 of 4" over "Last 30 days". Empty while no dose has come due. */
+export function listAdherenceFigures({ takenCount, totalCount, dayCount }: RecentAdherence) {
+  if (totalCount === 0) return [];
+  return [{ value: `${takenCount} of ${totalCount}`, label: `Last ${dayCount} days` }];
 }
 
 interface EntryTextOptions {

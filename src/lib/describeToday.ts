@@ -60,7 +60,7 @@ export function describeLog(log: DoseLog, today: LocalDate, formatter: Formatter
   const otherDose =
     scheduledDate !== null &&
     scheduledDate !== today &&
-    `For ${formatNearbyDate(scheduledDate, today)}`;
+    `Due ${formatNearbyDate(scheduledDate, today)}`;
   if (log.status === 'skipped') return joinDetails('Skipped', otherDose);
 
   const details = joinDetails(
@@ -68,9 +68,8 @@ export function describeLog(log: DoseLog, today: LocalDate, formatter: Formatter
     localDate === today
       ? formatter.formatTime(toRecordedTime(log.takenAt, log.utcOffsetMinutes))
       : `Taken ${formatNearbyDate(localDate, today)}`,
-    log.isExtra ? 'Extra' : otherDose,
   );
-  return site && site.length > MAX_INLINE_SITE_LENGTH
-    ? `${details}\n${site}`
-    : joinDetails(details, site);
+  const remark = log.isExtra ? 'Extra dose' : otherDose;
+  if (!remark && (site ?? '').length <= MAX_INLINE_SITE_LENGTH) return joinDetails(details, site);
+  return [details, remark, site].filter(Boolean).join('\n');
 }

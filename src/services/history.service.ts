@@ -6,7 +6,7 @@ import {
   type LogCursor,
 } from '@/db/queries/history.queries';
 import { selectLogsForRange } from '@/db/queries/scheduledDose.queries';
-import { computeAdherence, type Adherence } from '@/domain/dose/computeAdherence';
+import { computeAdherence, type RecentAdherence } from '@/domain/dose/computeAdherence';
 import type { DoseLog } from '@/domain/dose/doseLog';
 import {
   groupEntriesByDate,
@@ -70,11 +70,10 @@ export function getLogPage(
   };
 }
 
-/** Over the last `dayCount` days, today included. */
 export function getRecentAdherence(
   context: ServiceContext,
   { compoundId }: HistoryFilter,
-): Adherence & { dayCount: number } {
+): RecentAdherence {
   const today = toLocalDate(context.clock.getNow());
   const range = { startDate: addDays(today, 1 - ADHERENCE_DAY_COUNT), endDate: today };
   const adherence = computeAdherence(listScheduledDoses(context, { range, compoundId }));

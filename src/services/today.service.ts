@@ -6,14 +6,19 @@ import { MAX_CARRY_OVER_DAYS } from '@/domain/dose/resolveDoses';
 import { compareByDueAt, isOpenDose } from '@/domain/dose/scheduledDose';
 import { addDays, toLocalDate, type LocalDate } from '@/domain/time/localDate';
 import { summarizeCountdown, summarizeProgress } from '@/domain/today/summarizeDay';
-import type { CompoundDose, TodayOverview, TodaySummary } from '@/domain/today/todayOverview';
+import type {
+  CompoundDose,
+  ListedDose,
+  TodayOverview,
+  TodaySummary,
+} from '@/domain/today/todayOverview';
 
 import type { ServiceContext } from './context';
+import { getRecentAdherence } from './history.service';
 import { findNextOpenDose, listScheduledDoses } from './scheduledDose.service';
 
 /** Days ahead that the main query covers, so that most compounds need no search of their own. */
 const LOOKAHEAD_DAYS = 7;
-const ADHERENCE_DAYS = 84;
 
 /** Omits the items whose compound is not in `compounds`. */
 function attachCompounds<Item extends { compoundId: string }>(
@@ -26,6 +31,11 @@ function attachCompounds<Item extends { compoundId: string }>(
   });
 }
 
+function attachLastAmount({ db }: ServiceContext, dose: CompoundDose): ListedDose {
+  const lastLog = isOpenDose(dose) ? selectLastTakenLog(db, dose.compoundId) : null;
+  return { ...dose, lastAmountMicros: lastLog?.amountMicros ?? null };
+}
+
 function buildSummary(
   context: ServiceContext,
   today: LocalDate,
@@ -35,11 +45,9 @@ function buildSummary(
   if (listedDoses.length > 0) return summarizeProgress(listedDoses, nextDose);
   if (!nextDose) return { type: 'unscheduled' };
   const { compoundId } = nextDose;
-  const range = { startDate: addDays(today, -ADHERENCE_DAYS), endDate: today };
-  return summarizeCountdown({
-    today,
+  return summarizeCountdown(today, {
     nextDose,
-    recentDoses: listScheduledDoses(context, { range, compoundId }),
+    adherence: getRecentAdherence(context, { compoundId }),
     lastTakenDate: selectLastTakenLog(context.db, compoundId)?.localDate ?? null,
   });
 }
@@ -84,12 +92,12 @@ export function getTodayOverview(context: ServiceContext): TodayOverview {
     activeCompoundCount: activeCompounds.length,
     archivedCompoundCount: compounds.length - activeCompounds.length,
     summary: buildSummary(context, today, listedDoses, laterDoses[0]),
-    earlierDoses,
-    todayDoses,
+    earlierDoses: earlierDoses.map((dose) => attachLastAmount(context, dose)),
+    todayDoses: todayDoses.map((dose) => attachLastAmount(context, dose)),
     otherLogs: attachCompounds(otherLogs, activeCompounds),
-    upcomingDoses: laterDoses.filter(
-      (dose) => !todayDoses.some(({ compoundId }) => compoundId === dose.compoundId),
-    ),
+    upcomingDoses: laterDoses
+      .filter((dose) => !todayDoses.some(({ compoundId }) => compoundId === dose.compoundId))
+      .map((dose) => attachLastAmount(context, dose)),
     duplicatedDoses: doses.filter(({ duplicateLogs }) => duplicateLogs.length > 0),
   };
 }

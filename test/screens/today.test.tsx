@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { insertRecord } from '@/db/records';
 import { doseLogs } from '@/db/schema/doseLogs';
 import { logDose } from '@/services/dose.service';
+import { pauseSchedule } from '@/services/schedule.service';
 import { addVials } from '@/services/vial.service';
 
 import type { TestContext } from '../support/createTestContext';
@@ -76,6 +77,14 @@ describe('today’s doses', () => {
     expect(await screen.findByText('1 mg · 8:04 AM Abdomen, upper left')).toBeOnTheScreen();
   });
 
+  it('names the last amount when the scheduled one differs', async () => {
+    await renderToday('2027-01-05T07:00', {}, (context, compoundId) => {
+      const takenAt = '2027-01-04T08:00:00.000Z';
+      logDose(context, { compoundId, expectedDose, takenAt, amountMicros: 500_000 });
+    });
+    expect(await screen.findByText('1 mg · 8:00 AM Last dose was 0.5 mg')).toBeOnTheScreen();
+  });
+
   it('opens the dose sheet on a long press of Log', async () => {
     await renderToday('2027-01-04T08:04');
     fireEvent(await screen.findByRole('button', { name: 'Log Semaglutide' }), 'longPress');
@@ -133,9 +142,19 @@ describe('a day without doses', () => {
       logDose(context, { compoundId, expectedDose, takenAt: '2027-01-04T08:00:00.000Z' });
       addVials(context, { compoundId, totalMicros: 7_000_000 });
     });
-    for (const value of ['4 Jan', '1 of 1', '7', 'Doses left']) {
+    for (const value of ['4 Jan', '1 of 1', 'Last 30 days', '7', 'Doses left']) {
       expect(await screen.findByText(value)).toBeOnTheScreen();
     }
+  });
+
+  it('names a paused compound, and resumes it', async () => {
+    await renderToday('2027-01-05T09:00', MONDAYS, (context, compoundId) => {
+      logDose(context, { compoundId, expectedDose, takenAt: '2027-01-04T08:00:00.000Z' });
+      pauseSchedule(context, compoundId);
+    });
+    expect(await screen.findByText('Semaglutide is paused')).toBeOnTheScreen();
+    await press('Resume schedule');
+    expect(await screen.findByLabelText('6 days to go')).toBeOnTheScreen();
   });
 
   it('lists a dose logged by hand for a compound without a schedule', async () => {

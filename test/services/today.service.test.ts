@@ -2,6 +2,7 @@ import { insertRecord } from '@/db/records';
 import { doseLogs } from '@/db/schema/doseLogs';
 import { archiveCompound } from '@/services/compound.service';
 import { deleteDoseLog, logDose } from '@/services/dose.service';
+import { getRecentAdherence } from '@/services/history.service';
 import { updatePreferences } from '@/services/preferences.service';
 import { saveSchedule } from '@/services/schedule.service';
 import { listScheduledDoses } from '@/services/scheduledDose.service';
@@ -149,6 +150,13 @@ describe('the summary', () => {
       progress: 4 / 7,
       lastTakenDate: '2027-01-04',
       adherence: { takenCount: 1, totalCount: 1 },
+    });
+  });
+
+  it('reports the same adherence as History', async () => {
+    const { context, compoundId } = await setUp('2027-03-05T12:00', MONDAYS);
+    expect(getTodayOverview(context).summary).toMatchObject({
+      adherence: getRecentAdherence(context, { compoundId }),
     });
   });
 

@@ -10,6 +10,11 @@ export interface Adherence {
   ratio: number | null;
 }
 
+/** Over the last `dayCount` days, today included. */
+export interface RecentAdherence extends Adherence {
+  dayCount: number;
+}
+
 export function computeAdherence(doses: readonly { state: DoseState }[]): Adherence {
   const countDoses = (state: DoseState) => doses.filter((dose) => dose.state === state).length;
   const takenCount = countDoses('taken');

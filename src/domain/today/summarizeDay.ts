@@ -1,5 +1,4 @@
-import { computeAdherence } from '../dose/computeAdherence';
-import { isOpenDose, type ScheduledDose } from '../dose/scheduledDose';
+import { isOpenDose } from '../dose/scheduledDose';
 import { countDaysBetween, type LocalDate } from '../time/localDate';
 import type { CompoundDose, CountdownSummary, ProgressSummary } from './todayOverview';
 
@@ -18,28 +17,12 @@ export function summarizeProgress(
   };
 }
 
-interface CountdownOptions {
-  today: LocalDate;
-  nextDose: CompoundDose;
-  /** The recent doses of `nextDose`'s compound. */
-  recentDoses: readonly ScheduledDose[];
-  lastTakenDate: LocalDate | null;
-}
-
-export function summarizeCountdown({
-  today,
-  nextDose,
-  recentDoses,
-  lastTakenDate,
-}: CountdownOptions): CountdownSummary {
-  const remainingDays = countDaysBetween(today, nextDose.date);
-  const elapsedDays = Math.max(0, countDaysBetween(lastTakenDate ?? today, today));
-  return {
-    type: 'countdown',
-    nextDose,
-    remainingDays,
-    progress: elapsedDays / (elapsedDays + remainingDays),
-    lastTakenDate,
-    adherence: computeAdherence(recentDoses),
-  };
+export function summarizeCountdown(
+  today: LocalDate,
+  details: Pick<CountdownSummary, 'nextDose' | 'lastTakenDate' | 'adherence'>,
+): CountdownSummary {
+  const remainingDays = countDaysBetween(today, details.nextDose.date);
+  const elapsedDays = Math.max(0, countDaysBetween(details.lastTakenDate ?? today, today));
+  const progress = elapsedDays / (elapsedDays + remainingDays);
+  return { type: 'countdown', ...details, remainingDays, progress };
 }

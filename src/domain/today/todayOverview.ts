@@ -1,5 +1,5 @@
 import type { Compound } from '../compound/compound';
-import type { Adherence } from '../dose/computeAdherence';
+import type { RecentAdherence } from '../dose/computeAdherence';
 import type { DoseLog } from '../dose/doseLog';
 import type { ScheduledDose } from '../dose/scheduledDose';
 import type { LocalDate } from '../time/localDate';
@@ -7,6 +7,11 @@ import type { IsoInstant } from '../time/wallClock';
 
 export type CompoundDose = ScheduledDose & { compound: Compound };
 export type CompoundLog = DoseLog & { compound: Compound };
+
+export interface ListedDose extends CompoundDose {
+  /** The amount of the compound's latest taken log. Null without one, and unless the dose is open. */
+  lastAmountMicros: number | null;
+}
 
 export interface ProgressSummary {
   type: 'progress';
@@ -23,7 +28,7 @@ export interface CountdownSummary {
   /** The elapsed part of the wait since the last dose, from 0 to 1. */
   progress: number;
   lastTakenDate: LocalDate | null;
-  adherence: Adherence;
+  adherence: RecentAdherence;
 }
 
 export type TodaySummary = ProgressSummary | CountdownSummary | { type: 'unscheduled' };
@@ -35,12 +40,12 @@ export interface TodayOverview {
   archivedCompoundCount: number;
   summary: TodaySummary;
   /** Doses from earlier days that are still offered, or were logged today. */
-  earlierDoses: CompoundDose[];
-  todayDoses: CompoundDose[];
+  earlierDoses: ListedDose[];
+  todayDoses: ListedDose[];
   /** Today's logs that fill none of the above: extra, as-needed and early ones. */
   otherLogs: CompoundLog[];
   /** The next dose of each compound that has none today. */
-  upcomingDoses: CompoundDose[];
+  upcomingDoses: ListedDose[];
   /** Recent doses that have more than one log. */
   duplicatedDoses: CompoundDose[];
 }

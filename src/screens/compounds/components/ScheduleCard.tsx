@@ -8,6 +8,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { getCycleProgress, type CycleProgress } from '@/domain/schedule/cycleProgress';
 import type { LocalDate } from '@/domain/time/localDate';
+import { listAdherenceFigures } from '@/lib/describeHistory';
 import { describeCycleProgress, describePattern } from '@/lib/describeSchedule';
 import { formatShortDate } from '@/lib/formatDate';
 import { useScheduleText } from '@/screens/schedule/hooks/useScheduleText';
@@ -42,13 +43,8 @@ export function ScheduleCard({ detail }: { detail: CompoundDetail }) {
   const figures = [
     { label: 'Last dose', value: formatDate(lastTakenLog?.localDate) },
     { label: 'Next dose', value: formatDate(nextDose?.date) },
+    ...(adherence ? listAdherenceFigures(adherence) : []),
   ];
-  if (adherence && adherence.totalCount > 0) {
-    figures.push({
-      label: `Last ${adherence.dayCount} days`,
-      value: `${adherence.takenCount} of ${adherence.totalCount}`,
-    });
-  }
 
   return (
     <Card>

@@ -5,6 +5,7 @@ import { FigureRow, type Figure } from '@/components/FigureRow';
 import { Text } from '@/components/Text';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { CountdownSummary } from '@/domain/today/todayOverview';
+import { listAdherenceFigures } from '@/lib/describeHistory';
 import { formatLongDate, formatShortDate } from '@/lib/formatDate';
 import { joinDetails, pluralize } from '@/lib/formatText';
 import { useFormatter } from '@/store/hooks';
@@ -26,12 +27,7 @@ function useFigures({ summary, today }: CountdownCardProps): Figure[] {
     const value = lastTakenDate === today ? 'Today' : formatShortDate(lastTakenDate, today);
     figures.push({ value, label: 'Last dose' });
   }
-  if (adherence.totalCount > 0) {
-    figures.push({
-      value: `${adherence.takenCount} of ${adherence.totalCount}`,
-      label: 'On schedule',
-    });
-  }
+  figures.push(...listAdherenceFigures(adherence));
   if (stock) {
     const { doseCount } = stock.forecast;
     figures.push({

@@ -6,7 +6,7 @@ import { ListSection } from '@/components/list/ListSection';
 import { SLOT_ICONS } from '@/components/slotIcons';
 import { getDoseKey } from '@/domain/dose/matchDoseLogs';
 import { SLOTS } from '@/domain/schedule/slot';
-import type { CompoundDose, TodayOverview } from '@/domain/today/todayOverview';
+import type { ListedDose, TodayOverview } from '@/domain/today/todayOverview';
 import { SLOT_LABELS } from '@/lib/formatText';
 
 import { LoggedDoseRow } from './LoggedDoseRow';
@@ -15,7 +15,7 @@ import { OpenDoseRow } from './OpenDoseRow';
 interface DoseSectionProps {
   title: string;
   icon?: LucideIcon;
-  doses: CompoundDose[];
+  doses: ListedDose[];
   now: Date;
 }
 

@@ -5,7 +5,7 @@ import { CompoundBadge } from '@/components/CompoundBadge';
 import { IconBadge } from '@/components/IconBadge';
 import { ListRow } from '@/components/list/ListRow';
 import { toLocalDate } from '@/domain/time/localDate';
-import type { CompoundDose } from '@/domain/today/todayOverview';
+import type { ListedDose } from '@/domain/today/todayOverview';
 import { describeDueTime } from '@/lib/describeToday';
 import { joinDetails } from '@/lib/formatText';
 import { useDoseSheet } from '@/screens/doses/useDoseSheet';
@@ -14,25 +14,30 @@ import { useFormatter } from '@/store/hooks';
 import { useLogOpenDose } from '../hooks/useLogOpenDose';
 
 /** A dose that is still to be taken. One on a later day is logged through the dose sheet. */
-export function OpenDoseRow({ dose, now }: { dose: CompoundDose; now: Date }) {
+export function OpenDoseRow({ dose, now }: { dose: ListedDose; now: Date }) {
   const formatter = useFormatter();
   const openDoseSheet = useDoseSheet();
   const logOpenDose = useLogOpenDose();
-  const { compound, date, slot } = dose;
+  const { compound, date, slot, doseMicros, lastAmountMicros } = dose;
   const isOverdue = dose.state === 'overdue';
   const today = toLocalDate(now);
   const details = [
-    formatter.formatAmount(dose.doseMicros, compound.unit),
+    formatter.formatAmount(doseMicros, compound.unit),
     describeDueTime(dose, now, formatter),
   ];
   // "Overdue since Monday" does not fit beside the amount.
-  const description = date < today ? details.join('\n') : joinDetails(...details);
+  const lines = date < today ? details : [joinDetails(...details)];
+  // One tap logs the scheduled amount, so a planned step must not take effect unnoticed.
+  const amountChange =
+    lastAmountMicros !== null &&
+    lastAmountMicros !== doseMicros &&
+    `Last dose was ${formatter.formatAmount(lastAmountMicros, compound.unit)}`;
   const openSheet = () => openDoseSheet({ type: 'expected', compoundId: compound.id, date, slot });
 
   return (
     <ListRow
       title={compound.name}
-      description={description}
+      description={(amountChange ? [...lines, amountChange] : lines).join('\n')}
       descriptionTone={isOverdue ? 'danger' : undefined}
       leading={
         isOverdue ? (
@@ -41,7 +46,7 @@ export function OpenDoseRow({ dose, now }: { dose: CompoundDose; now: Date }) {
           <CompoundBadge compound={compound} />
         )
       }
-      accessibilityLabel={`${compound.name}, ${joinDetails(...details)}`}
+      accessibilityLabel={`${compound.name}, ${joinDetails(...details, amountChange)}`}
       onPress={openSheet}
       onLongPress={openSheet}
       control={
