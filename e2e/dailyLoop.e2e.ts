@@ -1,10 +1,6 @@
-import type { Page } from 'playwright-core';
-
+import { completeOnboarding, waitForButton } from './support/journey';
 import { openTab, pressButton } from './support/openApp';
 import { testInBrowser } from './support/testInBrowser';
-
-const waitForButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).waitFor();
 
 /** Runs in the page. The preview writes its database to IndexedDB shortly after each change. */
 async function waitUntilDatabaseContains(text: string) {
@@ -25,11 +21,7 @@ testInBrowser(
   'a new user sets up a compound, logs a dose and finds it in History after a reload',
   { data: 'fresh', now: '2027-01-11T07:30:00' },
   async (page) => {
-    await pressButton(page, 'Get started');
-    await page.getByRole('checkbox', { name: /I understand/ }).click();
-    await pressButton(page, 'Continue');
-    await pressButton(page, 'Allow notifications');
-
+    await completeOnboarding(page);
     await pressButton(page, 'Add your first compound');
     await page.getByRole('textbox', { name: 'Name' }).fill('Tirzepatide');
     await page.getByRole('textbox', { name: 'Default dose' }).fill('2,5');

@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 
+import { fillLabRow } from '../support/journey';
 import { navigateTo, pressButton } from '../support/openApp';
 import type { Scene } from '../support/scene';
 
@@ -10,13 +11,6 @@ const openMarker = (qualifiedName: string) => (page: Page) =>
 async function openReports(page: Page) {
   await openLabs(page);
   await page.getByRole('radio', { name: 'Reports' }).click();
-}
-
-async function fillRow(page: Page, rowNumber: number, cells: string[]) {
-  if (rowNumber > 1) await pressButton(page, 'Add result');
-  for (const [index, label] of ['Marker', 'Result', 'Unit', 'Range'].entries()) {
-    await page.getByLabel(`${label}, row ${rowNumber}`).fill(cells[index] ?? '');
-  }
 }
 
 export default [
@@ -65,7 +59,7 @@ export default [
     isMain: true,
     async prepare(page) {
       await navigateTo(page, 'LabReportEditor');
-      await fillRow(page, 1, ['Hematocrit', '51.8', '%', '38.5-50.0']);
+      await fillLabRow(page, 1, ['Hematocrit', '51.8', '%', '38.5-50.0']);
       await pressButton(page, 'Add result');
       await page.getByLabel('Marker, row 2').fill('Testo');
     },
@@ -76,9 +70,9 @@ export default [
     height: 1480,
     async prepare(page) {
       await navigateTo(page, 'LabReportEditor');
-      await fillRow(page, 1, ['Estradiol', '48', 'pg/mL', 'Follicular 19-144; Luteal 56-214']);
-      await fillRow(page, 2, ['Leukocytes', '5,700', '/µL', '4,000 - 11,000']);
-      await fillRow(page, 3, ['', '5..3', '', '50-10']);
+      await fillLabRow(page, 1, ['Estradiol', '48', 'pg/mL', 'Follicular 19-144; Luteal 56-214']);
+      await fillLabRow(page, 2, ['Leukocytes', '5,700', '/µL', '4,000 - 11,000']);
+      await fillLabRow(page, 3, ['', '5..3', '', '50-10']);
       await pressButton(page, 'Save report');
     },
   },

@@ -92,6 +92,8 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
 
 /** Completes an open date or time picker. `value` is `YYYY-MM-DD` or `HH:mm`. */
 export async function pickValue(page: Page, value: string): Promise<void> {
-  await page.getByLabel(/ picker$/).fill(value);
+  const picker = page.getByLabel(/ picker$/);
+  await picker.fill(value);
   await pressButton(page, 'Done');
+  await picker.waitFor({ state: 'detached' });
 }
