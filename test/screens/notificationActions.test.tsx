@@ -148,7 +148,8 @@ describe('other responses', () => {
       async seed(context) {
         addVials(context, { compoundId: seedScheduledCompound(context), totalMicros: 2_000_000 });
         await reconcileDoseReminders(context);
-        const [request] = await context.notifications.listPending();
+        const requests = await context.notifications.listPending();
+        const [request] = requests.filter(({ kind }) => kind === 'stock');
         context.notifications.sendResponse({ action: 'open', request });
       },
     });
