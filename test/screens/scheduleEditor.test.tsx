@@ -158,6 +158,38 @@ it('shows no start date in a planned step of a weekly schedule', async () => {
   expect(screen.queryByRole('button', { name: /^Starts/ })).toBeNull();
 });
 
+describe('moving the weekday to the day of a late dose', () => {
+  async function saveWednesdays() {
+    const { context } = await openDetail([MONDAYS, STEP], {
+      seedMore: (seedContext) =>
+        logDose(seedContext, { compoundId, expectedDose: { date: '2027-01-04', slot: 'morning' } }),
+    });
+    await press('Edit schedule');
+    await press('Wednesday', 'checkbox');
+    await press('Monday', 'checkbox');
+    await press('Save schedule');
+    return context;
+  }
+
+  it.each([
+    ['Wed 13 Jan', '2027-01-13'],
+    ['Wed 6 Jan', '2027-01-06'],
+  ])('asks for the next dose, and accepts %s', async (answer, expectedDate) => {
+    const context = await saveWednesdays();
+    await press(answer);
+    expect(getCompoundDetail(context, compoundId)).toMatchObject({
+      nextDose: { date: expectedDate },
+      timeline: [{}, { weekdays: [3] }, { weekdays: [3], doseMicros: 5_000_000 }],
+    });
+  });
+
+  it('saves nothing when the question is cancelled', async () => {
+    const context = await saveWednesdays();
+    await press('Cancel');
+    expect(getCompoundDetail(context, compoundId).nextDose?.date).toBe('2027-01-11');
+  });
+});
+
 describe('on the free tier', () => {
   it('opens the paywall for a paid type, and keeps the form', async () => {
     await openDetail([MONDAYS], { isPaid: false });

@@ -70,7 +70,7 @@ export function PreviewCard({ edit, laterSteps, lastTakenLog }: PreviewCardProps
 
   const figures: Figure[] = [];
   if (lastTakenLog) {
-    figures.push({ label: 'Last taken', value: formatShortDate(lastTakenLog.localDate, today) });
+    figures.push({ label: 'Last dose', value: formatShortDate(lastTakenLog.localDate, today) });
   }
   // The doses between now and a later step are not part of this preview.
   if (lastTakenLog && nextDate && edit.effectiveDate === today) {

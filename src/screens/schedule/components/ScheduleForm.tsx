@@ -20,6 +20,7 @@ import { getErrorMessage } from '@/store/errors';
 import { useFormatter } from '@/store/hooks';
 import { useSaveScheduleMutation } from '@/store/schedule.api';
 
+import { useFirstDoseQuestion } from '../hooks/useFirstDoseQuestion';
 import { useScheduleForm } from '../hooks/useScheduleForm';
 import { useStepConfirmation } from '../hooks/useStepConfirmation';
 import { EffectiveDateSection } from './EffectiveDateSection';
@@ -34,6 +35,7 @@ export function ScheduleForm({ detail, target }: { detail: CompoundDetail; targe
   const navigation = useNavigation();
   const { showToast } = useToasts();
   const confirmSteps = useStepConfirmation(detail, target.stepDate);
+  const askFirstDose = useFirstDoseQuestion(detail);
   const [saveSchedule, { error, isLoading }] = useSaveScheduleMutation();
 
   const start = getEditorStart(timeline, target, { today, doseMicros: compound.defaultDoseMicros });
@@ -52,8 +54,8 @@ export function ScheduleForm({ detail, target }: { detail: CompoundDetail; targe
   const laterSteps = edit ? listLaterSteps(edit) : [];
 
   const submitForm = form.handleSubmit(async (input) => {
-    const step = anchorChangedCycle({ ...input, effectiveDate }, saved);
-    if (!(await confirmSteps(step, listLaterSteps(step)))) return;
+    const step = await askFirstDose(anchorChangedCycle({ ...input, effectiveDate }, saved));
+    if (!step || !(await confirmSteps(step, listLaterSteps(step)))) return;
     const { data: version } = await saveSchedule({
       compoundId: compound.id,
       definition: step.definition,
