@@ -89,7 +89,7 @@ function describeLog(
     !log.isExtra &&
       scheduledDate !== null &&
       scheduledDate !== localDate &&
-      `Due ${formatMediumDate(scheduledDate, today)}`,
+      `For ${formatMediumDate(scheduledDate, today)}`,
   );
   const remarks = joinDetails(log.site, log.note && shortenNote(log.note));
   return remarks ? `${details}\n${remarks}` : details;

@@ -60,7 +60,7 @@ export function describeLog(log: DoseLog, today: LocalDate, formatter: Formatter
   const otherDose =
     scheduledDate !== null &&
     scheduledDate !== today &&
-    `Due ${formatNearbyDate(scheduledDate, today)}`;
+    `For ${formatNearbyDate(scheduledDate, today)}`;
   if (log.status === 'skipped') return joinDetails('Skipped', otherDose);
 
   const details = joinDetails(

@@ -29,7 +29,7 @@ describe('describeLog on Monday', () => {
   it.each<[string, Partial<DoseLog>]>([
     ['1 mg · 8:04 AM · Left thigh', { site: 'Left thigh' }],
     ['1 mg · 8:04 AM\nExtra dose', { isExtra: true }],
-    ['1 mg · 8:04 AM\nDue Thursday', { scheduledDate: '2027-01-07' }],
+    ['1 mg · 8:04 AM\nFor Thursday', { scheduledDate: '2027-01-07' }],
     ['1 mg · Taken yesterday', { localDate: '2027-01-03' }],
     ['1 mg · 9:04 AM', { takenAt: '2027-01-04T08:04:00.000Z', utcOffsetMinutes: 60 }],
     ['Skipped', { status: 'skipped' }],

@@ -9,7 +9,12 @@ import { listScheduledDoses } from '@/services/scheduledDose.service';
 import { getTodayOverview } from '@/services/today.service';
 
 import { createTestContext } from '../support/createTestContext';
-import { buildDefinition, seedCompound, type VersionOverrides } from '../support/scheduleBuilders';
+import {
+  buildDefinition,
+  seedCompound,
+  seedVersion,
+  type VersionOverrides,
+} from '../support/scheduleBuilders';
 import { buildLogAt, seedScheduledCompound } from '../support/scheduledDoseBuilders';
 
 const MONDAYS = { type: 'weekdays', weekdays: [1] } satisfies VersionOverrides;
@@ -138,6 +143,28 @@ describe('the summary', () => {
       totalCount: 3,
       nextDose: MONDAY_NIGHT,
     });
+  });
+
+  it('names the oldest of the compounds due at one instant, and counts the others', async () => {
+    const context = await createTestContext({ now: '2027-01-04T06:00' });
+    for (const id of ['compound-c', 'compound-a', 'compound-b']) {
+      seedVersion(
+        context,
+        seedCompound(context, { id, name: id, createdAt: context.clock.getNow().toISOString() }).id,
+      );
+      context.clock.advance(1_000);
+    }
+    expect(getTodayOverview(context).summary).toMatchObject({
+      nextDose: { compoundId: 'compound-c' },
+      simultaneousCount: 2,
+    });
+  });
+
+  it('prefers an overdue dose to one whose slot had passed when it was saved', async () => {
+    const { context } = await setUp('2027-01-04T14:00', { slots: ['noon'] });
+    const compoundId = seedCompound(context, { name: 'Testosterone' }).id;
+    saveSchedule(context, { compoundId, definition: buildDefinition({ slots: ['morning'] }) });
+    expect(getTodayOverview(context).summary).toMatchObject({ nextDose: { state: 'overdue' } });
   });
 
   it('is a countdown on a day without doses', async () => {

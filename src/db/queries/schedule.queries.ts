@@ -58,6 +58,7 @@ export function selectVersionsByCompound(
         endDate === undefined ? undefined : lte(scheduleVersions.effectiveDate, endDate),
       ),
     )
+    .orderBy(compounds.createdAt, compounds.name)
     .all();
   return groupBy(rows.map(toScheduleVersion), (version) => version.compoundId);
 }

@@ -19,6 +19,8 @@ export interface ProgressSummary {
   totalCount: number;
   /** The listed dose to take next. Once all are logged, the next one on a later day, if any. */
   nextDose: CompoundDose | null;
+  /** The other listed doses that are open and due at the instant of `nextDose`. */
+  simultaneousCount: number;
 }
 
 export interface CountdownSummary {

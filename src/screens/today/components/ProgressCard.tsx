@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { isPastDue } from '@/domain/today/summarizeDay';
 import type { ProgressSummary } from '@/domain/today/todayOverview';
 import { describeWait } from '@/lib/describeToday';
 import { joinDetails } from '@/lib/formatText';
@@ -14,7 +15,8 @@ interface ProgressCardProps {
   now: Date;
 }
 
-function NextDose({ summary: { loggedCount, totalCount, nextDose }, now }: ProgressCardProps) {
+function NextDose({ summary, now }: ProgressCardProps) {
+  const { loggedCount, totalCount, nextDose, simultaneousCount } = summary;
   const formatter = useFormatter();
   if (!nextDose || loggedCount === totalCount) {
     return (
@@ -36,13 +38,13 @@ function NextDose({ summary: { loggedCount, totalCount, nextDose }, now }: Progr
   const { compound, doseMicros, state } = nextDose;
   return (
     <>
-      <Text variant="overline">{state === 'overdue' ? 'Still to log' : 'Next dose'}</Text>
+      <Text variant="overline">{isPastDue(nextDose) ? 'Still to log' : 'Next dose'}</Text>
       <Text variant="headline" numberOfLines={2}>
-        {compound.name}
+        {simultaneousCount > 0 ? `${compound.name} and ${simultaneousCount} more` : compound.name}
       </Text>
       <Text variant="secondary" tone={state === 'overdue' ? 'danger' : undefined}>
         {joinDetails(
-          formatter.formatAmount(doseMicros, compound.unit),
+          simultaneousCount === 0 && formatter.formatAmount(doseMicros, compound.unit),
           describeWait(nextDose, now, formatter),
         )}
       </Text>
