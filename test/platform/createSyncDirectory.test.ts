@@ -1,3 +1,5 @@
+import { File } from 'expo-file-system';
+
 import { createAndroidSyncDirectory } from '@/platform/phone/createAndroidSyncDirectory';
 import { createIosSyncDirectory } from '@/platform/phone/createIosSyncDirectory';
 
@@ -63,6 +65,15 @@ describe('Android', () => {
     mockPickDirectory.mockRejectedValue({ code: 'ERR_PICKER_CANCELLED' });
 
     expect(await directory.pickDirectory()).toBeNull();
+  });
+
+  it('leaves hidden files out of the listing', async () => {
+    const uris = ['primary%3ASync%2Fa.vialnote', 'primary%3ASync%2F.nomedia'];
+    mockDirectory.list.mockReturnValue(
+      uris.map((uri) => Object.assign(Object.create(File.prototype), { uri })),
+    );
+
+    expect((await directory.listFiles('content://tree')).fileKeys).toEqual([uris[0]]);
   });
 
   it('rejects a missing directory, which the framework would list as empty', async () => {

@@ -8,6 +8,8 @@ import type { SyncDirectory } from '../syncDirectory';
 // A provider appends the extension of any more specific type to the file name.
 const SYNC_FILE_MIME_TYPE = 'application/octet-stream';
 const MEDIA_TYPE_PATTERN = /^(image\/|video\/|audio\/|application\/pdf)/;
+// An empty marker such as `.nomedia` would be reported as a partial download on every pass.
+const HIDDEN_FILE_PATTERN = /%2F\.[\w.-]+$/;
 
 /** A tree URI ends in a document id such as `primary:Sync/Vialnote`, or in an opaque one. */
 function getDirectoryName(treeUri: string): string {
@@ -31,8 +33,11 @@ export function createAndroidSyncDirectory(deviceName: string): SyncDirectory {
       const directory = new Directory(handle);
       // The framework lists a missing directory as empty.
       if (!directory.exists) throw new Error('sync directory does not exist');
-      const files = directory.list().filter((entry) => entry instanceof File);
-      return { fileKeys: files.map((file) => file.uri), handle };
+      const fileKeys = directory
+        .list()
+        .filter((entry) => entry instanceof File && !HIDDEN_FILE_PATTERN.test(entry.uri))
+        .map(({ uri }) => uri);
+      return { fileKeys, handle };
     },
     async readFile(_handle, fileKey) {
       const file = new File(fileKey);
