@@ -72,7 +72,11 @@ function removeTombstones(db: Database, table: RecordTable, recordIds: string[])
   return new Map(removedTombstones.map(({ recordId, updatedAt }) => [recordId, updatedAt]));
 }
 
-/** The bulk form of `insertRecord`: stamps `updatedAt` and replaces the tombstones of these ids. */
+/**
+ * Inserts imported records, and replaces the tombstones of their ids. Another device can hold the
+ * same ids from the same file, so a record without a tombstone gets its `updatedAt` in seconds:
+ * above an earlier import, and below every edit or deletion.
+ */
 export function bulkInsertRecords<Table extends RecordTable>(
   { db, clock }: { db: Database; clock: Clock },
   table: Table,
@@ -82,10 +86,12 @@ export function bulkInsertRecords<Table extends RecordTable>(
   const recordIds = records.map(({ id }) => id);
   return runInTransaction(db, () => {
     const deletedAtById = removeTombstones(db, table, recordIds);
-    const rows = records.map((record) => ({
-      ...record,
-      updatedAt: Math.max(nowMs, (deletedAtById.get(record.id) ?? 0) + 1),
-    }));
+    const rows = records.map((record) => {
+      const deletedAt = deletedAtById.get(record.id);
+      const updatedAt =
+        deletedAt === undefined ? Math.floor(nowMs / 1_000) : Math.max(nowMs, deletedAt + 1);
+      return { ...record, updatedAt };
+    });
     return bulkInsert<RecordTable>(db, table, rows);
   });
 }
