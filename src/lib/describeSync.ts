@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@/domain/time/durations';
 import { formatCount, formatDuration } from './formatText';
 
 export const MERGE_EXPLANATION =
-  'Merging keeps both histories under one compound, and the newest schedule applies. Keeping both adds “(2)” to the other one’s name.';
+  'Merging keeps both histories under one compound, and the newest schedule applies. Keeping both adds “(2)” to one name.';
 
 /** "just now", "25 min ago" */
 export function formatAge(ageMs: number): string {

@@ -18,7 +18,7 @@ import { createUpgradeRequiredError, isFeatureAllowed } from './entitlement.serv
 import { defineStoredValue } from './storedValue';
 
 /** The compound that the free tier keeps unlocked. Stored so that later imports cannot change it. */
-const storedUnlockedId = defineStoredValue('unlockedCompoundId', z.string().optional());
+export const storedUnlockedId = defineStoredValue('unlockedCompoundId', z.string().optional());
 
 export interface CompoundLockState {
   id: string;

@@ -5,14 +5,18 @@ import { insertRecord, updateRecord } from '@/db/records';
 import type { RecordTableEntry } from '@/db/recordTables';
 import { compoundMerges } from '@/db/schema/compoundMerges';
 import { compounds } from '@/db/schema/compounds';
+import { compareText } from '@/domain/compareText';
 import type { Compound } from '@/domain/compound/compound';
+import { getCompoundNameKey } from '@/domain/compound/compoundRules';
 import {
   createCompoundGroups,
   createDistinctName,
+  mergeCompoundDetails,
   type CompoundGroups,
 } from '@/domain/sync/compoundGroups';
 import type { StoredRecord } from '@/domain/sync/recordChange';
 
+import { storedUnlockedId } from './compoundLock.service';
 import type { ServiceContext } from './context';
 import { getPreferences, updatePreferences } from './preferences.service';
 import { recomputeStock } from './stock.service';
@@ -35,17 +39,49 @@ export function redirectToSurvivor(
   return survivorId === record[key] ? record : { ...record, [key]: survivorId };
 }
 
-/** Moves the records of each superseded compound to its survivor. Call inside a transaction. */
-export function foldMergedCompounds(context: ServiceContext): void {
+/**
+ * Moves the records of each superseded compound to its survivor, and returns true if there was one.
+ * Call inside a transaction.
+ */
+export function foldMergedCompounds(context: ServiceContext): boolean {
   const groups = loadCompoundGroups(context);
-  for (const { id } of selectCompounds(context.db).filter(({ id }) => groups.isSuperseded(id))) {
+  const superseded = selectCompounds(context.db).filter(({ id }) => groups.isSuperseded(id));
+  for (const { id } of superseded) {
     const survivorId = groups.getSurvivorId(id);
     foldCompound(context.db, id, survivorId);
     recomputeStock(context, [id, survivorId]);
+    if (storedUnlockedId.read(context) === id) storedUnlockedId.write(context, survivorId);
     if (getPreferences(context).chartCompoundId === id) {
       updatePreferences(context, { chartCompoundId: survivorId });
     }
   }
+  return superseded.length > 0;
+}
+
+/**
+ * Makes names distinct, because spreadsheets identify a compound by its name. A compound in
+ * `fixedIds` keeps its name, otherwise the oldest does, so that all devices rename the same one.
+ * Returns true if any was renamed.
+ */
+export function renameDuplicateCompounds(
+  context: ServiceContext,
+  fixedIds: readonly string[] = [],
+): boolean {
+  const orderedCompounds = selectCompounds(context.db).sort(
+    (left, right) =>
+      Number(fixedIds.includes(right.id)) - Number(fixedIds.includes(left.id)) ||
+      compareText(left.createdAt, right.createdAt) ||
+      compareText(left.id, right.id),
+  );
+  const nameKeys = orderedCompounds.map(({ name }) => getCompoundNameKey(name));
+  const duplicates = orderedCompounds.filter(
+    ({ name }, index) => nameKeys.indexOf(getCompoundNameKey(name)) < index,
+  );
+  for (const { id, name } of duplicates) {
+    const distinctName = createDistinctName(name, selectCompounds(context.db));
+    updateRecord(context, compounds, id, { name: distinctName });
+  }
+  return duplicates.length > 0;
 }
 
 interface MergeDecision {
@@ -54,10 +90,7 @@ interface MergeDecision {
   isMerged: boolean;
 }
 
-/**
- * A merged compound keeps the details of `existing`. One that is kept apart is renamed, because
- * spreadsheets identify a compound by its name. Call inside a transaction.
- */
+/** Call inside a transaction, and follow it with `renameDuplicateCompounds`. */
 export function applyMergeDecision(
   context: ServiceContext,
   { existing, incoming, isMerged }: MergeDecision,
@@ -69,16 +102,9 @@ export function applyMergeDecision(
     isMerged,
   });
   bulkInsert(context.db, compounds, [incoming]);
-  if (!isMerged) {
-    const name = createDistinctName(incoming.name, selectCompounds(context.db));
-    updateRecord(context, compounds, incoming.id, { name });
-    return;
-  }
+  if (!isMerged) return;
 
   foldMergedCompounds(context);
-  updateRecord(context, compounds, loadCompoundGroups(context).getSurvivorId(existing.id), {
-    ...existing,
-    id: undefined,
-    createdAt: incoming.createdAt < existing.createdAt ? incoming.createdAt : existing.createdAt,
-  });
+  const survivorId = loadCompoundGroups(context).getSurvivorId(existing.id);
+  updateRecord(context, compounds, survivorId, mergeCompoundDetails(existing, incoming));
 }

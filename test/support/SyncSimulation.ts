@@ -13,7 +13,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import { createServiceContext } from '@/services/context';
 import { deleteDoseLog, logDose, restoreDoseLog, updateDoseLog } from '@/services/dose.service';
 import { deleteLabReport } from '@/services/labs.service';
-import { saveSchedule } from '@/services/schedule.service';
+import { pauseSchedule, resumeSchedule, saveSchedule } from '@/services/schedule.service';
 import { runSync } from '@/services/sync/runSync.service';
 import { connectSync, requestFullUpload } from '@/services/sync/syncConnection.service';
 import { answerMergeOffer, getSyncStatus } from '@/services/sync/syncStatus.service';
@@ -23,7 +23,7 @@ import { createSqlJsDriver } from '../../dev/fakes/createSqlJsDriver';
 import type { TestContext } from './createTestContext';
 import { seedLabMarker, seedLabReport } from './recordFixtures';
 import { buildDefinition, seedCompound } from './scheduleBuilders';
-import { grantPaidTier } from './setTier';
+import { grantPaidTier, lapsePaidTier } from './setTier';
 import { seedVial } from './stockBuilders';
 import { TEST_DIRECTORY } from './syncDevices';
 
@@ -193,7 +193,16 @@ export class SyncSimulation {
     ];
     await this.pick<() => unknown>([
       () => updateRecord(device, compounds, compoundId, { notes: text }),
-      () => saveSchedule(device, { compoundId, definition }),
+      () => {
+        resumeSchedule(device, { compoundId, stepDates: [] });
+        saveSchedule(device, { compoundId, definition });
+      },
+      () => pauseSchedule(device, compoundId),
+      () => {
+        lapsePaidTier(device);
+        grantPaidTier(device);
+      },
+      () => connectSync(device, { directory: TEST_DIRECTORY }),
       () => seedVial(device, compoundId, 5),
       ...reportChanges.map((change) => () => (reportId ? change(reportId) : seedLabReport(device))),
     ])?.();

@@ -3,7 +3,7 @@ import { eq, getTableName, lte, max } from 'drizzle-orm';
 import type { Database } from '../database';
 import { RECORD_TABLES } from '../recordTables';
 import { runInTransaction } from '../runInTransaction';
-import { syncFiles, syncOutbox, syncPendingChanges, syncState } from '../schema/sync';
+import { syncFiles, syncOutbox, syncState } from '../schema/sync';
 import { tombstones } from '../schema/tombstones';
 
 export type SyncState = typeof syncState.$inferSelect;
@@ -106,11 +106,14 @@ export function startTrackingChanges(db: Database): void {
     db.executeSql(`CREATE TRIGGER IF NOT EXISTS ${name} ${body}`);
 }
 
-/** Keeps the device id and the authors, which decide ties if sync is turned on again. */
+/**
+ * Keeps the device id and the authors, which decide ties if sync is turned on again, and the
+ * pending changes, which can be the only copy of a removed device's records.
+ */
 export function clearSyncConnection(db: Database): void {
   runInTransaction(db, () => {
     for (const { name } of TRIGGERS) db.executeSql(`DROP TRIGGER IF EXISTS ${name}`);
-    for (const table of [syncOutbox, syncFiles, syncPendingChanges]) db.delete(table).run();
+    for (const table of [syncOutbox, syncFiles]) db.delete(table).run();
     updateSyncState(db, {
       directoryHandle: null,
       directoryName: null,

@@ -62,6 +62,17 @@ export function createCompoundGroups<Stored extends NamedCompound>(
   return { getSurvivorId, isSuperseded, listMergeCandidates };
 }
 
+/** The details of `existing`, with the notes of both and the earlier creation time. */
+export function mergeCompoundDetails({ id: _id, ...existing }: Compound, incoming: Compound) {
+  const notes = [...new Set([existing.notes, incoming.notes])].filter(Boolean).join('\n\n');
+  return {
+    ...existing,
+    route: existing.route ?? incoming.route,
+    notes: notes || null,
+    createdAt: incoming.createdAt < existing.createdAt ? incoming.createdAt : existing.createdAt,
+  };
+}
+
 /** `name` with the first suffix, from " (2)" on, that none of `compounds` has. */
 export function createDistinctName(name: string, compounds: readonly NamedCompound[]): string {
   const usedKeys = new Set(compounds.map((compound) => getCompoundNameKey(compound.name)));

@@ -39,6 +39,12 @@ export function buildSyncFileName({ deviceId, sequence }: SyncFileHeader, nonce:
   return `${deviceId}_${String(sequence).padStart(8, '0')}_${nonce}${SYNC_FILE_EXTENSION}`;
 }
 
+/** Returns null when `fileKey` is opaque or does not name a file of `deviceId`. */
+export function parseFileSequence(fileKey: string, deviceId: string): number | null {
+  const [, suffix] = fileKey.split(`${deviceId}_`);
+  return suffix ? parseInt(suffix, 10) : null;
+}
+
 /** False when `fileKey` is opaque. The key can be a URI whose path separators are escaped. */
 export function isRenamedSyncFile(fileKey: string, deviceId: string): boolean {
   const fileName = fileKey.split(/\/|%2F|%3A/).at(-1) ?? '';

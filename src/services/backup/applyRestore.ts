@@ -1,22 +1,18 @@
-import { bulkInsert, bulkInsertRecords } from '@/db/bulkInsert';
+import { bulkInsert } from '@/db/bulkInsert';
 import { selectCompounds } from '@/db/queries/compound.queries';
+import { insertRecord } from '@/db/records';
 import { runInTransaction } from '@/db/runInTransaction';
 import type { RestoreChoices } from '@/domain/backup/backup';
-import { isLocked } from '@/domain/entitlement/lockPeriod';
 import type { KeyValueStore } from '@/platform/keyValueStore';
 
-import {
-  applyCompoundLocks,
-  chooseUnlockedCompound,
-  listLockPeriods,
-} from '../compoundLock.service';
+import { applyCompoundLocks } from '../compoundLock.service';
 import {
   applyMergeDecision,
   foldMergedCompounds,
   loadCompoundGroups,
+  renameDuplicateCompounds,
 } from '../compoundMerge.service';
 import type { ServiceContext } from '../context';
-import { isFeatureAllowed } from '../entitlement.service';
 import { updatePreferences } from '../preferences.service';
 import { recomputeStock } from '../stock.service';
 import { deleteUnreferencedFiles } from '../sync/attachments';
@@ -46,47 +42,33 @@ function createRevertibleStore(store: KeyValueStore) {
   };
 }
 
-/** The one compound that the free tier leaves unlocked. */
-function findFreeTierCompoundId(context: ServiceContext): string | undefined {
-  if (isFeatureAllowed(context, 'multipleCompounds')) return undefined;
-  const periods = listLockPeriods(context);
-  return selectCompounds(context.db).find(
-    ({ id, isArchived }) => !isArchived && !isLocked(periods, id),
-  )?.id;
-}
-
 function writeRecords(context: ServiceContext, backup: Backup, choices: RestoreChoices): number {
   const { db } = context;
   const revivedKeys = new Set(choices.revivedKeys);
   const compoundPairs = listCompoundPairs(context, backup.records);
   // Fixes the free tier's unlocked compound before a restored one could take its place.
   applyCompoundLocks(context);
-  const freeTierCompoundId = findFreeTierCompoundId(context);
+  const ownCompoundIds = selectCompounds(db).map(({ id }) => id);
 
   let addedCount = 0;
   for (const { entry, newRecords, deletedEntries } of planRestore(context, backup.records)) {
-    const revivedEntries = deletedEntries.filter(({ rootKey }) => revivedKeys.has(rootKey));
     addedCount += bulkInsert(db, entry.table, newRecords);
-    addedCount += bulkInsertRecords(
-      context,
-      entry.table,
-      revivedEntries.map(({ record }) => record),
-    );
+    for (const { record, rootKey } of deletedEntries) {
+      if (!revivedKeys.has(rootKey)) continue;
+      insertRecord(context, entry.table, record);
+      addedCount += 1;
+    }
   }
   for (const pair of compoundPairs) {
     const isMerged = choices.mergedCompoundIds.includes(pair.incoming.id);
     applyMergeDecision(context, { ...pair, isMerged });
   }
   foldMergedCompounds(context);
+  renameDuplicateCompounds(context, ownCompoundIds);
   recomputeStock(
     context,
     selectCompounds(db).map(({ id }) => id),
   );
-
-  // A merge can change the id of the unlocked compound, which must keep its reminders.
-  const survivorId =
-    freeTierCompoundId && loadCompoundGroups(context).getSurvivorId(freeTierCompoundId);
-  if (survivorId && survivorId !== freeTierCompoundId) chooseUnlockedCompound(context, survivorId);
   applyCompoundLocks(context);
   return addedCount;
 }

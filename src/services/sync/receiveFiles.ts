@@ -7,8 +7,9 @@ import {
 } from '@/db/queries/syncState.queries';
 import { runInTransaction } from '@/db/runInTransaction';
 import { groupBy } from '@/domain/groupBy';
-import type { SyncFileHeader } from '@/domain/sync/syncFile';
+import { parseFileSequence, type SyncFileHeader } from '@/domain/sync/syncFile';
 
+import { foldMergedCompounds, renameDuplicateCompounds } from '../compoundMerge.service';
 import { applyChanges } from './applyChanges';
 import { deleteUnreferencedFiles, storeAttachment } from './attachments';
 import { decodeChanges } from './changeLines';
@@ -70,11 +71,16 @@ function applyChangeFile(
 async function receiveFile(session: SyncSession, fileKey: string): Promise<void> {
   const { context, handle, state } = session;
   const file = await readSyncFile(context, handle, fileKey);
+  const ownSequence =
+    file.status === 'valid' && file.header.deviceId === state.deviceId
+      ? file.header.sequence
+      : parseFileSequence(fileKey, state.deviceId);
+  // A rolled-back database lacks this file's records, so it must read the file and never delete it.
+  const isRolledBack = ownSequence !== null && ownSequence >= state.nextSequence;
+  if (isRolledBack) issueDeviceId(session);
+
   if (file.status === 'valid') {
     const { header, payload } = file;
-    if (header.deviceId === state.deviceId && header.sequence >= state.nextSequence) {
-      issueDeviceId(session);
-    }
     if (header.attachmentName === null) return applyChangeFile(session, fileKey, header, payload);
     await storeAttachment(session, header.attachmentName, payload);
     insertKnownFile(context.db, { fileKey, ...header });
@@ -82,7 +88,7 @@ async function receiveFile(session: SyncSession, fileKey: string): Promise<void>
     insertKnownFile(context.db, { fileKey, kind: 'unrelated' });
   } else if (file.status === 'newer') {
     session.newerFileCount += 1;
-  } else if (file.status === 'corrupt' && fileKey.includes(state.deviceId)) {
+  } else if (file.status === 'corrupt' && ownSequence !== null && !isRolledBack) {
     // The remains of an interrupted write by this device.
     updateSession(session, { needsSnapshot: true });
     await deleteSyncFile(context, handle, fileKey);
@@ -107,5 +113,11 @@ export async function receiveFiles(session: SyncSession, fileKeys: string[]): Pr
   const listedKeys = new Set(fileKeys);
   const missingKeys = new Set([...knownKeys].filter((fileKey) => !listedKeys.has(fileKey)));
   if (missingKeys.size > 0) forgetMissingFiles(session, missingKeys);
-  if (retryPendingChanges(context, session.state.deviceId)) session.hasChangedRecords = true;
+  const results = runInTransaction(context.db, () => [
+    retryPendingChanges(context, session.state.deviceId),
+    // An import can recreate a merged compound under its derived id.
+    foldMergedCompounds(context),
+    renameDuplicateCompounds(context),
+  ]);
+  if (results.includes(true)) session.hasChangedRecords = true;
 }

@@ -5,7 +5,11 @@ import { runInTransaction } from '@/db/runInTransaction';
 import type { MergeOffer, SyncDevice, SyncStatus } from '@/domain/sync/syncStatus';
 
 import { applyCompoundLocks } from '../compoundLock.service';
-import { applyMergeDecision, type CompoundRecord } from '../compoundMerge.service';
+import {
+  applyMergeDecision,
+  renameDuplicateCompounds,
+  type CompoundRecord,
+} from '../compoundMerge.service';
 import type { ServiceContext } from '../context';
 import { isFeatureAllowed } from '../entitlement.service';
 import { listMergeOffers } from './mergeOffers';
@@ -62,6 +66,7 @@ export function answerMergeOffer(
     const isArchived = existing.isArchived && incoming.isArchived;
     applyMergeDecision(context, { existing: { ...existing, isArchived }, incoming, isMerged });
     retryPendingChanges(context, state.deviceId);
+    renameDuplicateCompounds(context);
     applyCompoundLocks(context);
   });
 }

@@ -1,6 +1,8 @@
+import { selectSyncState } from '@/db/queries/syncState.queries';
 import type { MergeOffer } from '@/domain/sync/syncStatus';
 import { logDose } from '@/services/dose.service';
 import { listScheduledDoses } from '@/services/scheduledDose.service';
+import { connectSync, removeSyncDevice } from '@/services/sync/syncConnection.service';
 import { answerMergeOffer, getSyncStatus } from '@/services/sync/syncStatus.service';
 
 import type { TestContext } from '../../support/createTestContext';
@@ -8,7 +10,12 @@ import { buildDosesCsv, importFile } from '../../support/importFile';
 import { readRecords, readVialBalances } from '../../support/recordFixtures';
 import { seedCompound, seedVersion } from '../../support/scheduleBuilders';
 import { seedVial } from '../../support/stockBuilders';
-import { createSyncDevice, createSyncPair, syncAll } from '../../support/syncDevices';
+import {
+  createSyncDevice,
+  createSyncPair,
+  syncAll,
+  TEST_DIRECTORY,
+} from '../../support/syncDevices';
 
 const MONDAY = { range: { startDate: '2027-01-04', endDate: '2027-01-04' } };
 
@@ -91,17 +98,41 @@ it('keeps a log that a third device made for the compound that was merged away',
   expect(readRecords(oldPhone)).toEqual(readRecords(phone));
 });
 
-it('renames the incoming compound when both are kept, and does not ask on the other device', async () => {
+it('renames one compound when both are kept, and does not ask on the other device', async () => {
   const { phone, tablet } = await createPairWithOffer();
   answerOffer(tablet, false);
   await syncAll(tablet, phone);
 
   expect(readRecords(phone).compounds.map(({ name }) => name)).toEqual([
-    'Semaglutide (2)',
-    'semaglutide',
+    'Semaglutide',
+    'semaglutide (2)',
   ]);
   expect(readRecords(tablet)).toEqual(readRecords(phone));
   expect(getSyncStatus(phone)?.mergeOffers).toEqual([]);
+});
+
+it('keeps the notes of both compounds in a merge', async () => {
+  const { phone, tablet } = await createSyncPair();
+  seedCompound(phone, { notes: 'Keep in the fridge' });
+  seedCompound(tablet, { notes: 'From the clinic', route: null });
+  await syncAll(phone, tablet);
+  answerOffer(tablet, true);
+  await syncAll(tablet, phone);
+
+  expect(readRecords(phone).compounds).toMatchObject([
+    { notes: 'From the clinic\n\nKeep in the fridge', route: 'Subcutaneous' },
+  ]);
+});
+
+it("keeps a removed device's unanswered logs when the directory is changed", async () => {
+  const { phone, tablet } = await createPairWithOffer();
+  await removeSyncDevice(phone, selectSyncState(tablet.db)?.deviceId as string);
+  phone.syncDirectory.files = new Map();
+  await connectSync(phone, { directory: TEST_DIRECTORY });
+  await syncAll(phone);
+  answerOffer(phone, true);
+
+  expect(readRecords(phone).dose_logs).toHaveLength(2);
 });
 
 describe('one file imported on both devices', () => {

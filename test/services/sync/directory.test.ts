@@ -218,6 +218,17 @@ describe('device id', () => {
     expect(readRecords(rolledBackPhone)).toEqual(readRecords(phone));
   });
 
+  it('keeps a later file of a rolled-back phone while it is partly downloaded', async () => {
+    const { files, phone } = await createSyncPair();
+    const rolledBackPhone = await copyDevice(phone);
+    seedCompound(phone);
+    const [fileKey, bytes] = await sendOneFile(phone);
+    files.set(fileKey, bytes.slice(0, -1));
+    await syncAll(rolledBackPhone);
+
+    expect(files.has(fileKey)).toBe(true);
+  });
+
   it('stays the same after a restart', async () => {
     const { phone } = await createSyncPair();
     const expectedId = getDeviceId(phone);

@@ -42,6 +42,9 @@ it.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
     expect(otherStates).toEqual([state, state]);
     expect(problem).toBeNull();
 
+    const names = records.compounds.map(({ name }) => name);
+    expect(names).toEqual([...new Set(names)]);
+
     const amounts = Object.fromEntries(records.dose_logs.map((log) => [log.id, log.amountMicros]));
     expect(amounts).toEqual(getExpectedAmounts(simulation.logWrites));
 
