@@ -6,10 +6,9 @@ import type { DatabaseDriver } from '@/platform/database';
 import { createSqlJsDriver } from '../fakes/createSqlJsDriver';
 
 const DATABASE_KEY = 'vialnote.db';
-const SAVE_DELAY_MS = 100;
 
 /**
- * sql.js, saved to IndexedDB shortly after each write. Saving copies the whole database, which a
+ * sql.js, saved to IndexedDB after each transaction. Saving copies the whole database, which a
  * phone never does, so benchmarks stop it by setting `dev.isDatabaseFrozen` in localStorage.
  */
 export async function createPersistentDriver(): Promise<DatabaseDriver> {
@@ -23,7 +22,7 @@ export async function createPersistentDriver(): Promise<DatabaseDriver> {
     executeSql(source, params) {
       if (!/^\s*(select|pragma)\b/i.test(source)) {
         clearTimeout(saveTimer);
-        saveTimer = setTimeout(() => set(DATABASE_KEY, driver.exportBytes()), SAVE_DELAY_MS);
+        saveTimer = setTimeout(() => set(DATABASE_KEY, driver.exportBytes()));
       }
       return driver.executeSql(source, params);
     },

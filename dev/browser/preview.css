@@ -62,3 +62,7 @@ textarea {
 .dark .preview-picker {
   color-scheme: dark;
 }
+
+body {
+  background: #71717a;
+}
