@@ -8,7 +8,6 @@ const ESM_PACKAGES = [
   'heroui-native',
   'uniwind',
   'lucide-react-native',
-  '@shopify/flash-list',
   '@gorhom',
   '@reduxjs/toolkit',
   'react-redux',
