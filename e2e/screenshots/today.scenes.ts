@@ -1,11 +1,8 @@
 import type { Page } from 'playwright-core';
 
+import { setNow } from '../support/journey';
 import { navigateTo, pressButton } from '../support/openApp';
 import type { Scene } from '../support/scene';
-
-function moveClock(page: Page, now: string) {
-  return page.evaluate((time) => vialnoteDev.setNow(time), now);
-}
 
 function executeSql(page: Page, source: string) {
   return page.evaluate((statement) => {
@@ -37,7 +34,7 @@ const scenes: Scene[] = [
     name: 'today-all-logged',
     data: 'weekly',
     async prepare(page) {
-      await moveClock(page, '2027-01-14T20:04');
+      await setNow(page, '2027-01-14T20:04');
       await pressButton(page, 'Log Semaglutide');
     },
   },
@@ -45,18 +42,23 @@ const scenes: Scene[] = [
     name: 'today-earlier',
     data: 'stack',
     height: 1000,
-    prepare: (page) => moveClock(page, '2027-01-13T07:30'),
+    prepare: (page) => setNow(page, '2027-01-13T07:30'),
   },
   {
     name: 'today-earlier-question',
     data: 'weekly',
     async prepare(page) {
-      await moveClock(page, '2027-01-16T09:00');
+      await setNow(page, '2027-01-16T09:00');
       await pressButton(page, 'Log Semaglutide');
     },
   },
   {
     name: 'today-unscheduled',
+    data: 'stack',
+    prepare: (page) => executeSql(page, 'UPDATE schedule_versions SET is_paused = 1'),
+  },
+  {
+    name: 'today-paused',
     data: 'weekly',
     prepare: (page) => executeSql(page, 'UPDATE schedule_versions SET is_paused = 1'),
   },

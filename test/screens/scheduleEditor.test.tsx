@@ -201,6 +201,14 @@ describe('on the free tier', () => {
     expect(screen.getByRole('radio', { name: 'Weekly' })).toBeChecked();
   });
 
+  it('selects the paid type after the purchase', async () => {
+    await openDetail([MONDAYS], { isPaid: false });
+    await press('Edit schedule');
+    await press('On / off, needs Vialnote Pro', 'radio');
+    await press('Start free trial');
+    expect(await screen.findByRole('radio', { name: 'On / off', checked: true })).toBeOnTheScreen();
+  });
+
   it('edits the dose of a paid schedule that was kept after a lapse', async () => {
     const { getTimeline } = await openDetail([{ type: 'everyN', everyN: 5 }], { isPaid: false });
     await press('Edit schedule');

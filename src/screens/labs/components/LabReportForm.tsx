@@ -100,7 +100,7 @@ export function LabReportForm({
     errors.root?.message ??
     errors.rows?.message ??
     errors.decimalSeparator?.message ??
-    (Object.keys(errors).length > 0 ? 'Check the marked fields above.' : undefined);
+    (Object.keys(errors).length > 0 ? 'Check the marked fields.' : undefined);
 
   return (
     <Page

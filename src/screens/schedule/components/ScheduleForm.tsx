@@ -81,7 +81,7 @@ export function ScheduleForm({ detail, target }: { detail: CompoundDetail; targe
         footer={
           <>
             {error && <Notice tone="danger" message={getErrorMessage(error)} />}
-            {hasFieldErrors && <Notice tone="danger" message="Check the fields marked in red." />}
+            {hasFieldErrors && <Notice tone="danger" message="Check the marked fields." />}
             <Button
               label={isStep ? 'Save step' : 'Save schedule'}
               isLoading={isLoading}

@@ -1,4 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useFeatureAccess } from '@/components/billing/useFeatureAccess';
 import { Chip, ChipGroup } from '@/components/Chip';
@@ -18,13 +19,26 @@ export function TypePicker({ saved }: { saved: ScheduleDefinition | null }) {
   const today = useTodayDate();
   const { isAllowed, requireAccess } = useFeatureAccess();
   const { values, changeValues } = useScheduleFields();
+  // The type that opened the paywall. It is selected after a purchase.
+  const [pendingType, setPendingType] = useState<ScheduleType | null>(null);
   const createRequest = (type: ScheduleType) =>
     ({ action: 'saveSchedule', type, currentType: saved?.type ?? null }) as const;
 
-  function selectType(type: ScheduleType) {
-    if (type === values.type || !requireAccess(createRequest(type))) return;
-    changeValues(getTypeChanges(values, type, { saved, today }));
+  function applyType(type: ScheduleType) {
+    if (type !== values.type) changeValues(getTypeChanges(values, type, { saved, today }));
   }
+
+  function selectType(type: ScheduleType) {
+    const hasAccess = requireAccess(createRequest(type));
+    setPendingType(hasAccess ? null : type);
+    if (hasAccess) applyType(type);
+  }
+
+  const unlockedType = pendingType && isAllowed(createRequest(pendingType)) ? pendingType : null;
+  const handleUnlock = useEffectEvent(applyType);
+  useEffect(() => {
+    if (unlockedType) handleUnlock(unlockedType);
+  }, [unlockedType]);
 
   return (
     <ChipGroup>

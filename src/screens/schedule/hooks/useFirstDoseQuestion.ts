@@ -18,7 +18,7 @@ export function useFirstDoseQuestion({ timeline, lastTakenLog, today }: Compound
     const formatDate = (date: string) => formatMediumDate(date, today);
     const startDate = await choose({
       title: 'When is your next dose?',
-      message: `Your last dose was on ${formatDate(lastTakenLog.localDate)}, and this change adds one on ${formatDate(firstDate)}.`,
+      message: `Your last dose was on ${formatDate(lastTakenLog.localDate)}, and this change adds another on ${firstDate === lastTakenLog.localDate ? 'the same day' : formatDate(firstDate)}.`,
       options: [secondDate, firstDate].map((date) => ({ value: date, label: formatDate(date) })),
     });
     if (!startDate) return null;

@@ -40,8 +40,9 @@ function NextDose({ summary, now }: ProgressCardProps) {
     <>
       <Text variant="overline">{isPastDue(nextDose) ? 'Still to log' : 'Next dose'}</Text>
       <Text variant="headline" numberOfLines={2}>
-        {simultaneousCount > 0 ? `${compound.name} and ${simultaneousCount} more` : compound.name}
+        {compound.name}
       </Text>
+      {simultaneousCount > 0 && <Text variant="label">and {simultaneousCount} more</Text>}
       <Text variant="secondary" tone={state === 'overdue' ? 'danger' : undefined}>
         {joinDetails(
           simultaneousCount === 0 && formatter.formatAmount(doseMicros, compound.unit),
