@@ -49,11 +49,10 @@ export function describeDay(
   return `${formatLongDate(date, today)}, ${counts.join(', ') || 'no doses'}`;
 }
 
-/** Rounds down, so that 100% means every dose. Undefined while no dose has come due. */
+/** Undefined while no dose has come due. */
 export function describeAdherence(adherence: RecentAdherence): string | undefined {
-  const { takenCount, totalCount, dayCount } = adherence;
-  if (totalCount === 0) return undefined;
-  return `${Math.floor((100 * takenCount) / totalCount)}% taken in the last ${dayCount} days`;
+  const { percent, dayCount } = adherence;
+  return percent === null ? undefined : `${percent}% taken in the last ${dayCount} days`;
 }
 
 /** "3 of 4" over "Last 30 days". Empty while no dose has come due. */

@@ -6,8 +6,8 @@ export interface Adherence {
   missedCount: number;
   /** Taken, skipped and missed doses. A dose that can still be logged on Today does not count. */
   totalCount: number;
-  /** `takenCount / totalCount`, or null when `totalCount` is 0. */
-  ratio: number | null;
+  /** Rounded down, so that 100 means every dose. Null when `totalCount` is 0. */
+  percent: number | null;
 }
 
 /** Over the last `dayCount` days, today included. */
@@ -21,6 +21,6 @@ export function computeAdherence(doses: readonly { state: DoseState }[]): Adhere
   const skippedCount = countDoses('skipped');
   const missedCount = countDoses('missed');
   const totalCount = takenCount + skippedCount + missedCount;
-  const ratio = totalCount === 0 ? null : takenCount / totalCount;
-  return { takenCount, skippedCount, missedCount, totalCount, ratio };
+  const percent = totalCount === 0 ? null : Math.floor((100 * takenCount) / totalCount);
+  return { takenCount, skippedCount, missedCount, totalCount, percent };
 }

@@ -25,8 +25,8 @@ function formatTakenCount(doses: readonly ScheduledDose[]): string {
 }
 
 function formatAdherence(doses: readonly ScheduledDose[]): string | null {
-  const { ratio } = computeAdherence(doses);
-  if (ratio === null) return null;
+  const { percent } = computeAdherence(doses);
+  if (percent === null) return null;
   const dosesBySlot = [...groupBy(doses, ({ slot }) => slot)];
   const missedDates = doses.filter(({ state }) => state === 'missed').map(({ date }) => date);
   const missedByWeekday = [...groupBy(missedDates, getWeekday)].map(
@@ -34,7 +34,7 @@ function formatAdherence(doses: readonly ScheduledDose[]): string | null {
   );
   const overdueDose = doses.find(({ state }) => state === 'overdue');
   return joinFacts(
-    `adherence ${formatTakenCount(doses)} (${Math.round(ratio * 100)}%)`,
+    `adherence ${formatTakenCount(doses)} (${percent}%)`,
     dosesBySlot.length > 1 &&
       dosesBySlot.map(([slot, slotDoses]) => `${slot} ${formatTakenCount(slotDoses)}`).join(', '),
     missedDates.length > 0 &&

@@ -45,10 +45,8 @@ export function renderProtocol({ compounds }: ReportData, options: ReportOptions
   return renderTable(columns, rowGroups);
 }
 
-function renderRatio(ratio: number | null): MarkupContent {
-  if (ratio === null) return markup`<span class="muted">Nothing scheduled</span>`;
-  // Rounded down, so that 100% means every dose.
-  const percent = Math.floor(Number((ratio * 100).toFixed(6)));
+function renderPercent(percent: number | null): MarkupContent {
+  if (percent === null) return markup`<span class="muted">Nothing scheduled</span>`;
   return markup`<span class="bar"><span style="width:${percent}%"></span></span><b>${percent}%</b>`;
 }
 
@@ -56,10 +54,10 @@ export function renderAdherence({ compounds }: ReportData, { formatter }: Report
   const rowGroups = compounds
     .filter(({ adherence, unscheduledCount }) => adherence.totalCount + unscheduledCount > 0)
     .map(({ compound, adherence, unscheduledCount }) => {
-      const { ratio, takenCount, skippedCount, missedCount } = adherence;
+      const { percent, takenCount, skippedCount, missedCount } = adherence;
       const counts = [takenCount, skippedCount, missedCount, unscheduledCount];
       const countCells = counts.map((count) => formatter.formatNumber(count));
-      return [[markup`<b>${compound.name}</b>`, renderRatio(ratio), ...countCells]];
+      return [[markup`<b>${compound.name}</b>`, renderPercent(percent), ...countCells]];
     });
   if (rowGroups.length === 0) return null;
   const columns = [

@@ -65,7 +65,7 @@ function RotationEditor({ rotation }: { rotation: SiteRotation }) {
       title={site.name}
       description={joinDetails(
         describeRest(site, now),
-        site.name === suggestedSite?.name && 'Offered next',
+        site.name === suggestedSite?.name && 'Next in rotation',
         site.name === lastUsedSite?.name && 'Last used',
       )}
       isSelected={site.isInRotation}

@@ -74,11 +74,11 @@ describe('computeAdherence', () => {
       skippedCount: 1,
       missedCount: 1,
       totalCount: 4,
-      ratio: 0.5,
+      percent: 50,
     });
   });
 
-  it('has no ratio before any dose is settled', () => {
-    expect(computeAdherence([{ state: 'due' }]).ratio).toBeNull();
+  it('has no percent before any dose is settled', () => {
+    expect(computeAdherence([{ state: 'due' }]).percent).toBeNull();
   });
 });

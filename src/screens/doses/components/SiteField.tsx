@@ -41,13 +41,13 @@ function SitePicker({ rotation, value, onChange }: SiteFieldProps & { rotation: 
   const details =
     value === null
       ? [
-          suggestedSite && `Rested longest: ${suggestedSite.name}`,
+          suggestedSite && `Next in rotation: ${suggestedSite.name}`,
           lastUsedSite && `Last used: ${lastUsedSite.name}`,
         ]
       : [
           joinDetails(
             selectedSite && describeRest(selectedSite, now),
-            value === suggestedSite?.name && 'Next in your rotation',
+            value === suggestedSite?.name && 'Next in rotation',
           ),
         ];
 
