@@ -80,7 +80,10 @@ function findMarker(context: ServiceContext, qualifiedName: string) {
 export type PrecedingDose = ReturnType<typeof selectLastDoses>[number] & { elapsedMs: number };
 
 /** Doses older than the longest schedule interval belong to a compound that was no longer in use. */
-function listPrecedingDoses({ db }: ServiceContext, { collectedAt }: LabResult): PrecedingDose[] {
+export function listPrecedingDoses(
+  { db }: ServiceContext,
+  { collectedAt }: LabResult,
+): PrecedingDose[] {
   if (collectedAt === null) return [];
   const drawTimeMs = Date.parse(collectedAt);
   const startInstant = new Date(drawTimeMs - MAX_INTERVAL_DAYS * DAY_MS).toISOString();

@@ -7,12 +7,7 @@ import { MEASUREMENT_TYPES } from '@/domain/biometrics/biometric';
 import { compareText } from '@/domain/compareText';
 import { computeAdherence } from '@/domain/dose/computeAdherence';
 import { groupBy } from '@/domain/groupBy';
-import type {
-  CompoundReport,
-  MarkerReport,
-  ReportData,
-  ReportRequest,
-} from '@/domain/report/report';
+import type { CompoundReport, ReportData, ReportRequest } from '@/domain/report/report';
 import { buildTimeline, getVersionInForce } from '@/domain/schedule/timeline';
 import { toLocalDate, type DateRange, type LocalDate } from '@/domain/time/localDate';
 import { createFormatter } from '@/lib/createFormatter';
@@ -23,7 +18,7 @@ import { getBiometricChart } from './biometricChart.service';
 import { listCompounds } from './compound.service';
 import type { ServiceContext } from './context';
 import { getDoseChanges } from './doseChanges.service';
-import { listMarkerHistories } from './labMarkers.service';
+import { listMarkerHistories, listPrecedingDoses } from './labMarkers.service';
 import { getPreferences } from './preferences.service';
 import { listScheduledDoses } from './scheduledDose.service';
 import { yieldToEventLoop } from './yieldToEventLoop';
@@ -59,15 +54,22 @@ function listCompoundReports(context: ServiceContext, range: DateRange): Compoun
   });
 }
 
-function listMarkerReports(context: ServiceContext, range: DateRange): MarkerReport[] {
-  const rows = selectSpreadsheetLabMarkers(context.db, {
-    start: range.startDate,
-    end: range.endDate,
-  });
-  return listMarkerHistories(
-    context,
-    rows.map(({ report, ...marker }) => ({ ...report, ...marker })),
-  );
+function loadLabData(
+  context: ServiceContext,
+  range: DateRange,
+): Pick<ReportData, 'markers' | 'labDraws'> {
+  const filter = { start: range.startDate, end: range.endDate };
+  const results = selectSpreadsheetLabMarkers(context.db, filter).map(({ report, ...marker }) => ({
+    ...report,
+    ...marker,
+  }));
+  const resultByReport = new Map(results.map((result) => [result.reportId, result]));
+  return {
+    markers: listMarkerHistories(context, results),
+    labDraws: [...resultByReport.values()]
+      .reverse()
+      .map((result) => ({ ...result, precedingDoses: listPrecedingDoses(context, result) })),
+  };
 }
 
 function loadReportData(context: ServiceContext, range: DateRange): ReportData {
@@ -78,7 +80,7 @@ function loadReportData(context: ServiceContext, range: DateRange): ReportData {
       ...getBiometricChart(context, { type, ...range }),
     })).filter(({ entryCount }) => entryCount > 0),
     doseChanges: getDoseChanges(context, range),
-    markers: listMarkerReports(context, range),
+    ...loadLabData(context, range),
     annotatedBiometrics: selectBiometricsByDate(context.db, range).filter(({ text }) => text),
   };
 }

@@ -40,6 +40,21 @@ it('lists the version in force at the start, and the changes within the period',
   expect(text.match(/\d+ \w+ \d{4} \d mg/g)).toEqual(['1 Dec 2026 2 mg', '10 Jan 2027 3 mg']);
 });
 
+it('leaves out a version that only restarts the interval', async () => {
+  const { id } = seedCompound(context);
+  seedVersion(context, id, { type: 'everyN', everyN: 3 });
+  seedVersion(context, id, { type: 'everyN', everyN: 3, startDate: '2027-01-08' });
+  expect((await printReport()).text.match(/Every 3 days/g)).toHaveLength(1);
+});
+
+it('states the time from the last dose to a draw, only with the protocol', async () => {
+  await importFile(context, joinLines(DOSE_HEADER, 'A,2027-01-04 08:00,50,mg'));
+  const header = `${LAB_HEADER},time,lab_name`;
+  await importFile(context, joinLines(header, '2027-01-07,Hematocrit,44,%,38-50,08:00,City Lab'));
+  expect((await printReport()).text).toContain('7 Jan 2027 City Lab · 3 days after A 50 mg');
+  expect((await printReport({ sections: ['labs'] })).text).not.toContain('50 mg');
+});
+
 it('summarizes doses that were logged without a schedule', async () => {
   const rows = ['A,2027-01-04,2.5,mg', 'A,2027-01-07,2.5,mg', 'A,2027-01-11,5,mg'];
   await importFile(context, joinLines(DOSE_HEADER, ...rows));

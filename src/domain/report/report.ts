@@ -44,11 +44,21 @@ export interface MarkerReport {
   trends: MarkerTrend[];
 }
 
+export interface LabDraw extends Pick<LabResult, 'date' | 'labName'> {
+  /** Each compound's last dose. Empty for a report without a draw time. */
+  precedingDoses: (Pick<DoseLog, 'amountMicros' | 'unit'> & {
+    compoundName: string;
+    elapsedMs: number;
+  })[];
+}
+
 export interface ReportData {
   compounds: CompoundReport[];
   measurements: MeasurementReport[];
   doseChanges: { compound: Compound | null; changes: DatedDose[] };
   markers: MarkerReport[];
+  /** One for each lab report, newest first. */
+  labDraws: LabDraw[];
   /** The entries that have text. */
   annotatedBiometrics: Biometric[];
 }

@@ -15,19 +15,24 @@ function listProtocolRows(report: CompoundReport, options: ReportOptions): Marku
     ({ localDate }) => scheduleStartDate === undefined || localDate < scheduleStartDate,
   );
   const textOptions = { today, formatter, defaultSlotTimes: preferences.slotTimes };
+  const versionRows = versions.map((version) => [
+    formatFullDate(version.effectiveDate),
+    version.isPaused ? '' : formatter.formatAmount(version.doseMicros, compound.unit),
+    version.isPaused ? 'Paused' : describeSchedule(version, textOptions),
+  ]);
   const rows = [
     ...listDoseRuns(unscheduledLogs).map(({ startDate, endDate, amountMicros, doseCount }) => [
       formatFullDate(startDate),
       formatter.formatAmount(amountMicros, compound.unit),
       `No schedule. ${formatCount(doseCount, 'dose')} logged${endDate > startDate ? ` to ${formatFullDate(endDate)}` : ''}`,
     ]),
-    ...versions.map((version) => [
-      formatFullDate(version.effectiveDate),
-      version.isPaused ? '' : formatter.formatAmount(version.doseMicros, compound.unit),
-      version.isPaused ? 'Paused' : describeSchedule(version, textOptions),
-    ]),
+    // Counting from a late dose saves a version that reads like the one before it.
+    ...versionRows.filter(([, dose, schedule], index) => {
+      const previousRow = versionRows[index - 1];
+      return dose !== previousRow?.[1] || schedule !== previousRow?.[2];
+    }),
   ];
-  const name = markup`<b>${compound.name}</b> <span class="muted">${compound.route?.toLowerCase()}</span>`;
+  const name = markup`<b>${compound.name}</b> <span class="muted">${compound.route}</span>`;
   return rows.map((cells, index) => [index === 0 && name, ...cells]);
 }
 
@@ -72,7 +77,7 @@ export function renderAdherence({ compounds }: ReportData, { formatter }: Report
   return [
     renderTable(columns, rowGroups),
     renderFootnote(
-      'Missed: scheduled and not logged. Other: taken outside a schedule. Days before a schedule was entered or imported are never counted as missed.',
+      'Missed: scheduled and not logged. Other: taken outside a schedule. Not counted: days before a schedule was entered or imported, and days when a lapsed subscription stopped its tracking.',
     ),
   ];
 }

@@ -1,7 +1,7 @@
 import { getTimeAxis } from '@/domain/charts/chartPeriod';
 import { compareText } from '@/domain/compareText';
 import type { LabResult } from '@/domain/labs/labReport';
-import type { MarkerReport, MeasurementReport, ReportData } from '@/domain/report/report';
+import type { LabDraw, MarkerReport, MeasurementReport, ReportData } from '@/domain/report/report';
 import { splitIntoChunks } from '@/domain/splitIntoChunks';
 import { toInstant } from '@/domain/time/wallClock';
 
@@ -13,7 +13,7 @@ import {
   formatBiometricValues,
 } from '../formatBiometric';
 import { formatFullDate } from '../formatFullDate';
-import { formatLabResult, LAB_FLAG_LABELS } from '../formatLab';
+import { formatElapsedTime, formatLabResult, LAB_FLAG_LABELS } from '../formatLab';
 import { formatCount, joinDetails } from '../formatText';
 import { markup, renderFootnote, renderTable, type Markup, type MarkupContent } from './markup';
 import { renderChart } from './renderChart';
@@ -36,6 +36,7 @@ function renderMeasurement(
     `Latest ${formatBiometricValues(lastValues, unit, formatter)}`,
     entryCount > 1 && `Change ${formatBiometricChange(changes, unit, formatter)}`,
     formatCount(entryCount, 'reading'),
+    lastValues.length > 1 && 'Solid: systolic, dashed: diastolic',
   );
   const chart = renderChart({
     points,
@@ -104,7 +105,22 @@ function renderMarkerTrends(markers: MarkerReport[], { formatter }: ReportOption
   return splitIntoChunks(figures, 2).map((pair) => markup`<div class="pair">${pair}</div>`);
 }
 
-export function renderLabs({ markers }: ReportData, options: ReportOptions): MarkupContent {
+/** The laboratory and the preceding doses, which tell a trough from a peak. */
+function renderDraws(draws: LabDraw[], { formatter, sections }: ReportOptions): MarkupContent[] {
+  return draws.map(({ date, labName, precedingDoses }) => {
+    const doses = (sections.includes('protocol') ? precedingDoses : []).map(
+      ({ elapsedMs, compoundName, amountMicros, unit }) =>
+        `${formatElapsedTime(elapsedMs)} after ${compoundName} ${formatter.formatAmount(amountMicros, unit)}`,
+    );
+    const details = joinDetails(labName, ...doses);
+    return details !== '' && markup`<p class="draw"><b>${formatFullDate(date)}</b> ${details}</p>`;
+  });
+}
+
+export function renderLabs(
+  { markers, labDraws }: ReportData,
+  options: ReportOptions,
+): MarkupContent {
   if (markers.length === 0) return null;
   const columns = [
     { title: 'Marker', widthPercent: 30 },
@@ -119,6 +135,7 @@ export function renderLabs({ markers }: ReportData, options: ReportOptions): Mar
   return [
     renderTable(columns, rowGroups),
     renderFootnote('Each range is the one on that lab report, and each flag is computed from it.'),
+    renderDraws(labDraws, options),
     options.sections.includes('charts') && renderMarkerTrends(markers, options),
   ];
 }

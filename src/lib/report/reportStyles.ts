@@ -12,6 +12,7 @@ p { margin: 0; }
 .origin b { color: #0f766e; font-size: 11pt; }
 .muted, .footnote { color: #62626b; }
 .footnote { margin-top: 5pt; font-size: 8pt; break-before: avoid; }
+.draw { margin-top: 4pt; break-inside: avoid; }
 .user-text { white-space: pre-wrap; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 th { color: #62626b; font-size: 7.5pt; font-weight: 600; letter-spacing: 0.04em; text-align: left; text-transform: uppercase; }
