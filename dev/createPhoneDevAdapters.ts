@@ -1,3 +1,4 @@
+import { createKeyValueStore } from '@/platform/phone/createKeyValueStore';
 import { createPhoneAdapters } from '@/platform/phone/createPhoneAdapters';
 
 import { createDemoHttp } from './advisor/createDemoHttp';
@@ -7,11 +8,13 @@ import { OffsetClock } from './fakes/OffsetClock';
 
 export function createPhoneDevAdapters(): DevAdapters {
   const adapters = createPhoneAdapters();
-  const clock = new OffsetClock(adapters.keyValueStore);
+  // Separate from the app's store, which "Erase all data" clears.
+  const devStore = createKeyValueStore('dev');
+  const clock = new OffsetClock(devStore);
   return {
     ...adapters,
     clock,
-    billing: new FakeBilling(clock, adapters.keyValueStore),
+    billing: new FakeBilling(clock, devStore),
     http: createDemoHttp(adapters.http),
   };
 }

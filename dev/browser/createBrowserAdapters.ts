@@ -19,19 +19,20 @@ import { createShareSheet } from './createShareSheet';
 Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 
 export async function createBrowserAdapters(): Promise<DevAdapters> {
-  const keyValueStore = createLocalStorageStore();
-  const clock = new OffsetClock(keyValueStore);
+  // Separate from the app's store, which "Erase all data" clears.
+  const devStore = createLocalStorageStore('dev');
+  const clock = new OffsetClock(devStore);
   const fakes = createFakeAdapters(await createPersistentDriver(), clock);
   document.addEventListener('visibilitychange', () =>
     fakes.appLifecycle.setState(document.hidden ? 'background' : 'active'),
   );
   return {
     ...fakes,
-    billing: new FakeBilling(clock, keyValueStore),
+    billing: new FakeBilling(clock, devStore),
     camera: createCamera(),
     documentPicker: createDocumentPicker(),
     http: createDemoHttp({ fetch: (url, request) => fetch(url, request) }),
-    keyValueStore,
+    keyValueStore: createLocalStorageStore('app'),
     pdfRenderer: createPdfRenderer(),
     photoLibrary: createPhotoLibrary(),
     shareSheet: createShareSheet(),

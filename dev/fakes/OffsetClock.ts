@@ -2,7 +2,7 @@ import type { KeyValueStore } from '@/platform/keyValueStore';
 
 import { FakeClock } from './FakeClock';
 
-const OFFSET_KEY = 'dev.clockOffsetMs';
+const OFFSET_KEY = 'clockOffsetMs';
 
 /** Runs at the real rate, at an offset from the real time that survives a reload. */
 export class OffsetClock extends FakeClock {

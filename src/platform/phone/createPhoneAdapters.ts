@@ -45,7 +45,7 @@ export function createPhoneAdapters(): PlatformAdapters {
     fileStore: createFileStore(),
     haptics: createHaptics(),
     http: createHttp(),
-    keyValueStore: createKeyValueStore(),
+    keyValueStore: createKeyValueStore('vialnote'),
     links: createLinks(),
     locale,
     notifications: trackMethod(createNotifications(), 'requestPermission'),

@@ -43,7 +43,7 @@ export function PaywallHero({ feature }: { feature?: PaidFeature }) {
   return (
     <View className="gap-4 rounded-b-3xl bg-surface px-5 pt-3 pb-5">
       <View className="flex-row items-center gap-4">
-        <Text variant="figure" role="heading" className="flex-1 normal-nums">
+        <Text variant="title" role="heading" className="flex-1 text-[30px] leading-9">
           {headline}
         </Text>
         <IconBadge icon={icon} size={72} />
