@@ -186,8 +186,6 @@ async function eraseAndRestore(page: Page) {
   await pressButton(page, 'Erase this phone’s data');
   await pressButton(page, 'Erase everything');
   await waitForText(page, 'All data was erased');
-  // The preview keeps the fake store account and the clock offset in the erased key-value store.
-  await page.evaluate(() => vialnoteDev.adapters.billing.setOwnedPlan('lifetime'));
   await setNow(page, '2027-01-16T07:30:00');
 
   await completeOnboarding(page);

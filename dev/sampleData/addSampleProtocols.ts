@@ -1,4 +1,5 @@
 import { runInTransaction } from '@/db/runInTransaction';
+import { compareText } from '@/domain/compareText';
 import type { Compound } from '@/domain/compound/compound';
 import type { SchedulePattern } from '@/domain/schedule/scheduleVersion';
 import type { Slot } from '@/domain/schedule/slot';
@@ -105,7 +106,10 @@ export function addSampleProtocols(context: ServiceContext, profile: SampleProfi
     );
     const range = { startDate: addDays(today, -HISTORY_DAYS), endDate: today };
     const hasLapses = profile === 'stack';
-    const doses = listScheduledDoses(context, { range })
+    // Listed per compound, because simultaneous doses are otherwise ordered by their random ids.
+    const doses = compounds
+      .flatMap(({ id }) => listScheduledDoses(context, { range, compoundId: id }))
+      .sort((left, right) => compareText(left.dueAt, right.dueAt))
       .filter(
         ({ date, slot, state }) => date < today || (slot === 'morning' && state === 'overdue'),
       )

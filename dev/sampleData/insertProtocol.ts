@@ -4,6 +4,7 @@ import { compounds } from '@/db/schema/compounds';
 import { doseLogs } from '@/db/schema/doseLogs';
 import { scheduleVersions } from '@/db/schema/scheduleVersions';
 import type { Compound } from '@/domain/compound/compound';
+import { isIntramuscularRoute } from '@/domain/compound/route';
 import type { DoseLog } from '@/domain/dose/doseLog';
 import type { ScheduledDose } from '@/domain/dose/scheduledDose';
 import type { ScheduleDefinition, ScheduleVersion } from '@/domain/schedule/scheduleVersion';
@@ -51,6 +52,8 @@ export function insertProtocol(context: ServiceContext, { steps, ...fields }: Pr
   return compound;
 }
 
+const THIGH_SITES = DEFAULT_ROTATION.filter((name) => name.endsWith('thigh'));
+
 /**
  * Inserts a log for each dose, a few minutes after its time. Sites rotate backwards from the last
  * dose, so that histories of different lengths end alike.
@@ -66,7 +69,8 @@ export function insertDoseLogs(
     if (!compound) return [];
     const reverseIndex = doses.length - index;
     const takenAt = new Date(Date.parse(dose.dueAt) + (((reverseIndex * 7) % 19) + 1) * MINUTE_MS);
-    const site = DEFAULT_ROTATION[reverseIndex % DEFAULT_ROTATION.length] ?? null;
+    const sites = isIntramuscularRoute(compound.route) ? THIGH_SITES : DEFAULT_ROTATION;
+    const site = sites[reverseIndex % sites.length] ?? null;
     return [
       {
         id: context.createId(),

@@ -14,7 +14,7 @@ export interface AppOptions {
   viewport?: { width: number; height: number };
 }
 
-export interface OpenApp {
+interface OpenApp {
   page: Page;
   /** Console errors and uncaught exceptions so far. */
   errors: string[];

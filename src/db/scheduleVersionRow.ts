@@ -2,7 +2,7 @@ import type { SchedulePattern, ScheduleVersion } from '@/domain/schedule/schedul
 
 import type { scheduleVersions } from './schema/scheduleVersions';
 
-export type ScheduleVersionRow = Omit<typeof scheduleVersions.$inferSelect, 'updatedAt'>;
+type ScheduleVersionRow = Omit<typeof scheduleVersions.$inferSelect, 'updatedAt'>;
 
 function requireColumn<Column extends keyof ScheduleVersionRow>(
   row: ScheduleVersionRow,

@@ -1,4 +1,4 @@
-/** Equivalent of `Map.groupBy`, which Hermes lacks. */
+/** Hermes has no built-in grouping function. */
 export function groupBy<Item, Key>(
   items: readonly Item[],
   getKey: (item: Item) => Key,

@@ -7,7 +7,7 @@ import { applyCompoundLocks } from './compoundLock.service';
 import type { ServiceContext } from './context';
 import { getEntitlement, storedEntitlement } from './entitlement.service';
 
-export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'cancelled';
+type RestoreOutcome = 'restored' | 'nothingToRestore' | 'cancelled';
 
 async function callStore<Result>({ billing }: ServiceContext, request: () => Promise<Result>) {
   try {

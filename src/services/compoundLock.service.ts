@@ -20,7 +20,7 @@ import { defineStoredValue } from './storedValue';
 /** The compound that the free tier keeps unlocked. Stored so that later imports cannot change it. */
 export const storedUnlockedId = defineStoredValue('unlockedCompoundId', z.string().optional());
 
-export interface CompoundLockState {
+interface CompoundLockState {
   id: string;
   name: string;
   color: CompoundColor;

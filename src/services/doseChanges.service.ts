@@ -14,7 +14,7 @@ import { toInstant } from '@/domain/time/wallClock';
 import type { ServiceContext } from './context';
 import { getPreferences } from './preferences.service';
 
-export interface DoseChanges {
+interface DoseChanges {
   /** Null when dose markers are off, or when there is no active compound to default to. */
   compound: Compound | null;
   changes: DatedDose[];

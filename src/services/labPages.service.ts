@@ -6,7 +6,7 @@ import type { PickedDocument } from '@/platform/documentPicker';
 
 import type { ServiceContext } from './context';
 
-export interface PickedPdf {
+interface PickedPdf {
   /** The caller discards it. */
   document: PickedDocument;
   pageCount: number;

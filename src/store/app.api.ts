@@ -3,7 +3,7 @@ import { checkDatabase, saveDatabaseCopy } from '@/services/recovery.service';
 
 import { api, callService } from './api';
 
-export const appApi = api.injectEndpoints({
+const appApi = api.injectEndpoints({
   endpoints: (build) => ({
     checkDatabase: build.query({ queryFn: callService(checkDatabase) }),
     saveDatabaseCopy: build.mutation({ queryFn: callService(saveDatabaseCopy) }),

@@ -6,7 +6,7 @@ import { api, callService } from './api';
 /** Locks change what compound, schedule and dose queries return. */
 export const ENTITLEMENT_CHANGE_TAGS = ['Entitlement', 'Compound', 'Schedule'] as const;
 
-export const entitlementApi = api.injectEndpoints({
+const entitlementApi = api.injectEndpoints({
   endpoints: (build) => ({
     getEntitlement: build.query({
       queryFn: callService(getEntitlement),

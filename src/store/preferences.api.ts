@@ -2,7 +2,7 @@ import { getPreferences, updatePreferences } from '@/services/preferences.servic
 
 import { api, callService } from './api';
 
-export const preferencesApi = api.injectEndpoints({
+const preferencesApi = api.injectEndpoints({
   endpoints: (build) => ({
     getPreferences: build.query({
       queryFn: callService(getPreferences),

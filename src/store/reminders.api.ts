@@ -15,7 +15,7 @@ import {
 
 import { api, callService } from './api';
 
-export const remindersApi = api.injectEndpoints({
+const remindersApi = api.injectEndpoints({
   endpoints: (build) => ({
     getReminderStatus: build.query<ReminderStatus, void>({
       queryFn: callService(getReminderStatus),

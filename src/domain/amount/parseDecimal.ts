@@ -1,6 +1,6 @@
 export type DecimalSeparator = '.' | ',';
 
-export type DecimalParseResult =
+type DecimalParseResult =
   | { status: 'valid'; value: number }
   | { status: 'ambiguous'; groupedValue: number; decimalValue: number }
   | { status: 'invalid' };

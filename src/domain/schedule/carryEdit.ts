@@ -42,7 +42,7 @@ const copyPattern: CopyPart = ({ doseMicros, slotTimes }, source) => ({
  * Applies an edit to the steps that follow it, which are in date order. The dose, the times and
  * the pattern each carry forward until a step sets its own value for that part.
  */
-export function carryEdit(
+function carryEdit(
   previous: ScheduleDefinition,
   edited: ScheduleDefinition,
   steps: readonly ScheduleStep[],
