@@ -12,11 +12,9 @@ export function createDevApp(adapters: DevAdapters) {
   const environment = { store, adapters };
   globalThis.vialnoteDev = createAutomation(environment);
 
-  return function DevApp() {
-    return (
-      <App store={store}>
-        <DevPanel {...environment} />
-      </App>
-    );
-  };
+  return (
+    <App store={store}>
+      <DevPanel {...environment} />
+    </App>
+  );
 }

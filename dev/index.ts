@@ -1,7 +1,7 @@
 import '../global.css';
 
 import { registerRootComponent } from 'expo';
-import { createElement, lazy, Suspense } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { createDevApp } from './createDevApp';
@@ -13,8 +13,14 @@ async function createDevAdapters() {
     : (await import('./createPhoneDevAdapters')).createPhoneDevAdapters();
 }
 
-const DevApp = lazy(async () => ({ default: await devAppPromise }));
-registerRootComponent(() => createElement(Suspense, null, createElement(DevApp)));
+// Suspense is not used, because React holds back suspended content for 300 ms.
+function DevRoot() {
+  const [devApp, setDevApp] = useState<ReactNode>(null);
+  useEffect(() => void devAppPromise.then(setDevApp), []);
+  return devApp;
+}
+
+registerRootComponent(DevRoot);
 
 // Starts without waiting for a render, because a background task has none. It follows
 // registerRootComponent, whose module installs the loader that import() needs.

@@ -4,6 +4,7 @@ import {
   selectClosedVials,
   selectCompoundVials,
   selectLedgers,
+  selectTrackedCompoundIds,
   selectVial,
 } from '@/db/queries/vial.queries';
 import type { Compound } from '@/domain/compound/compound';
@@ -74,8 +75,9 @@ export function getStockSummary(context: ServiceContext, compoundId: string): St
 
 /** The non-archived compounds that have vials. */
 export function listStockSummaries(context: ServiceContext): StockSummary[] {
+  const trackedCompoundIds = selectTrackedCompoundIds(context.db);
   return selectCompounds(context.db)
-    .filter(({ isArchived }) => !isArchived)
+    .filter(({ id, isArchived }) => !isArchived && trackedCompoundIds.has(id))
     .flatMap((compound) => summarizeCompound(context, compound) ?? []);
 }
 

@@ -50,6 +50,12 @@ export function selectClosedVials(db: Database, compoundId: string, limit: numbe
     .all();
 }
 
+/** The ids of the compounds that have any vial. */
+export function selectTrackedCompoundIds(db: Database): Set<string> {
+  const rows = db.selectDistinct({ compoundId: vials.compoundId }).from(vials).all();
+  return new Set(rows.map(({ compoundId }) => compoundId));
+}
+
 export function selectCompoundVials(db: Database, compoundId: string): CompoundVials {
   const inStockVials = selectVialsWhere(
     db,
